@@ -1,0 +1,30 @@
+import type { Language } from "./schema"
+import { hasArabicScript } from "./text"
+
+const FIRST_STRONG_ISOLATE = "\u2068"
+const POP_DIRECTIONAL_ISOLATE = "\u2069"
+const RIGHT_TO_LEFT_MARK = "\u200F"
+
+export function isRtlLanguage(language: Language): boolean {
+  return language === "ur"
+}
+
+/**
+ * Wraps `text` in a bidirectional isolate if it can meet text of the opposite direction. Without
+ * one, the digit groups of a phone number swap inside an Urdu sentence. Text with no letters is
+ * laid out left to right.
+ */
+export function isolateText(text: string, language: Language): string {
+  if (!isRtlLanguage(language) && !hasArabicScript(text)) return text
+  return FIRST_STRONG_ISOLATE + text + POP_DIRECTIONAL_ISOLATE
+}
+
+/** Joins `parts` in the reading direction of `language`, whichever script each part is in. */
+export function joinIsolatedParts(
+  parts: readonly string[],
+  separator: string,
+  language: Language,
+): string {
+  const text = parts.map((part) => isolateText(part, language)).join(separator)
+  return isRtlLanguage(language) ? RIGHT_TO_LEFT_MARK + text : text
+}

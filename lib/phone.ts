@@ -1,0 +1,53 @@
+import {
+  getCountries,
+  getCountryCallingCode,
+  parsePhoneNumberFromString,
+  type PhoneNumber,
+} from "libphonenumber-js/min"
+import { normalizeNumericText } from "./text"
+
+export const PHONE_PATTERN = /^\+?\d{7,15}$/
+
+export function isCallingCode(text: string): boolean {
+  return getCountries().some((country) => getCountryCallingCode(country) === text)
+}
+
+/** Removes the spaces and punctuation that people type between the digits of a phone number. */
+export function removePhonePunctuation(text: string): string {
+  return normalizeNumericText(text).replace(/[ ().-]/g, "")
+}
+
+/** Returns `text` as 7 to 15 digits with an optional leading `+`, or null. */
+export function parsePhone(text: string): string | null {
+  const phone = removePhonePunctuation(text)
+  return PHONE_PATTERN.test(phone) ? phone : null
+}
+
+/**
+ * Removes the prefix `+<callingCode>`, `00<callingCode>` or `0` from `phone`, so every spelling
+ * of one number compares equal. `phone` may be partial.
+ */
+export function toNationalDigits(phone: string, callingCode: string): string {
+  const internationalPhone = phone.replace(/^00/, "+")
+  const countryPrefix = `+${callingCode}`
+  const nationalPhone = internationalPhone.startsWith(countryPrefix)
+    ? internationalPhone.slice(countryPrefix.length)
+    : internationalPhone
+  return nationalPhone.replace(/^0/, "")
+}
+
+function toPhoneNumber(phone: string, callingCode: string): PhoneNumber | undefined {
+  return parsePhoneNumberFromString(phone.replace(/^00/, "+"), { defaultCallingCode: callingCode })
+}
+
+/** Groups the digits of a stored `phone` for display. An unrecognized number is unchanged. */
+export function groupPhoneDigits(phone: string, callingCode: string): string {
+  const phoneNumber = toPhoneNumber(phone, callingCode)
+  if (!phoneNumber?.isValid()) return phone
+  return /^(\+|00)/.test(phone) ? phoneNumber.formatInternational() : phoneNumber.formatNational()
+}
+
+/** Returns a stored `phone` with its calling code and without `+`, as WhatsApp links require. */
+export function toInternationalDigits(phone: string, callingCode: string): string {
+  return (toPhoneNumber(phone, callingCode)?.number ?? phone).replace("+", "")
+}

@@ -1,0 +1,1 @@
+export type PrintRequest = { kind: "receipt" | "slip"; orderId: string } | { kind: "test_page" }

@@ -1,0 +1,16 @@
+export const common = {
+  back: "Back",
+  close: "Close",
+  cancel: "Cancel",
+  done: "Done",
+  save: "Save",
+  change: "Change",
+  undo: "Undo",
+  tryAgain: "Try again",
+  moreActions: "More actions",
+  today: "Today",
+  notes: "Notes",
+  pro: "Pro",
+  clearSearchText: "Clear text",
+  listSeparator: ", ",
+}

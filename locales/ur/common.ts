@@ -1,0 +1,16 @@
+export const common = {
+  back: "واپس",
+  close: "بند کریں",
+  cancel: "رہنے دیں",
+  done: "ٹھیک ہے",
+  save: "محفوظ کریں",
+  change: "بدلیں",
+  undo: "واپس لیں",
+  tryAgain: "دوبارہ کوشش کریں",
+  moreActions: "مزید",
+  today: "آج",
+  notes: "نوٹ",
+  pro: "پرو",
+  clearSearchText: "لکھا ہوا مٹائیں",
+  listSeparator: "، ",
+}

@@ -1,0 +1,10 @@
+export const customerForm = {
+  newTitle: "نیا گاہک",
+  editTitle: "گاہک تبدیل کریں",
+  name: "نام",
+  phone: "فون نمبر",
+  notes: "نوٹ (اختیاری)",
+  duplicatePhone: "یہ نمبر {{names}} کا بھی ہے۔ آپ پھر بھی محفوظ کر سکتے ہیں۔",
+  save: "گاہک محفوظ کریں",
+  saved: "گاہک محفوظ ہو گیا",
+}
