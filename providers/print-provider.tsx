@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { PropsWithChildren } from "react"
+
+export function PrintProvider({ children }: PropsWithChildren) {
+  return children
+}

@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { PropsWithChildren } from "react"
+
+export function SubscriptionProvider({ children }: PropsWithChildren) {
+  return children
+}

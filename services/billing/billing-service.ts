@@ -1,0 +1,5 @@
+import type { Entitlement } from "@/lib/schema"
+
+export type BillingService = {
+  getEntitlement(): Promise<Entitlement>
+}

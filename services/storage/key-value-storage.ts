@@ -1,0 +1,9 @@
+/** The part of AsyncStorage's interface that the app uses. */
+export type KeyValueStorage = {
+  getItem(key: string): Promise<string | null>
+  setItem(key: string, value: string): Promise<void>
+  multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>
+  multiSet(entries: [string, string][]): Promise<void>
+  multiRemove(keys: readonly string[]): Promise<void>
+  getAllKeys(): Promise<readonly string[]>
+}
