@@ -1,0 +1,38 @@
+import { useState } from "react"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+import { IconButton } from "@/components/ui/icon-button"
+import { createCallUrl } from "@/lib/contact-urls"
+import type { Customer } from "@/lib/schema"
+import { MessageSheet } from "./message-sheet"
+import type { MessageDraft } from "./use-message-drafts"
+import { useOpenUrl } from "./use-open-url"
+
+type ContactButtonsProps = { customer: Customer; drafts: MessageDraft[] }
+
+export function ContactButtons({ customer, drafts }: ContactButtonsProps) {
+  const { t } = useTranslation()
+  const openUrl = useOpenUrl()
+  const [isMessaging, setIsMessaging] = useState(false)
+  const { name, phone } = customer
+
+  return (
+    <View className="flex-row gap-2">
+      <IconButton
+        icon="call-outline"
+        tone="primary"
+        label={t("contact.call", { name })}
+        onPress={() => openUrl(createCallUrl(phone))}
+      />
+      <IconButton
+        icon="logo-whatsapp"
+        tone="success"
+        label={t("contact.message", { name })}
+        onPress={() => setIsMessaging(true)}
+      />
+      {isMessaging && (
+        <MessageSheet customer={customer} drafts={drafts} onClose={() => setIsMessaging(false)} />
+      )}
+    </View>
+  )
+}

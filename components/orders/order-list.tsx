@@ -1,0 +1,50 @@
+import type { FlashListRef } from "@shopify/flash-list"
+import { useCallback, useRef } from "react"
+import { LayoutAnimation } from "react-native"
+import { useReducedMotion } from "react-native-reanimated"
+import { MOTION_DURATION_MS } from "@/components/ui/motion"
+import { RecordList } from "@/components/ui/record-list"
+import type { Order } from "@/lib/schema"
+import { OrderRow } from "./order-row"
+
+type OrderListProps = {
+  orders: readonly Order[]
+  selectedOrderId: string | undefined
+  scrollResetKey: string
+  onOpenOrder: (orderId: string) => void
+}
+
+export function OrderList({
+  orders,
+  selectedOrderId,
+  scrollResetKey,
+  onOpenOrder,
+}: OrderListProps) {
+  const listRef = useRef<FlashListRef<Order>>(null)
+  const isMotionReduced = useReducedMotion()
+
+  const animateNextLayout = useCallback(() => {
+    if (isMotionReduced) return
+    listRef.current?.prepareForLayoutAnimationRender()
+    LayoutAnimation.configureNext(
+      LayoutAnimation.create(MOTION_DURATION_MS, "easeInEaseOut", "opacity"),
+    )
+  }, [isMotionReduced])
+
+  return (
+    <RecordList
+      listRef={listRef}
+      data={orders}
+      scrollResetKey={scrollResetKey}
+      keyExtractor={(order) => order.id}
+      renderItem={({ item }) => (
+        <OrderRow
+          order={item}
+          isSelected={item.id === selectedOrderId}
+          onOpen={onOpenOrder}
+          onBeforeAdvance={animateNextLayout}
+        />
+      )}
+    />
+  )
+}

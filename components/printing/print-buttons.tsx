@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function PrintButtons(_props: { orderId: string }) {
+  return null
+}
