@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function createFakeFileService() {
+  return { shareImage: jest.fn(async () => {}) }
+}
