@@ -1,0 +1,12 @@
+import type { MeasurementUnit } from "../schema"
+
+/** The characters for 1/8 to 7/8, at the index of their numerator. */
+export const EIGHTHS = ["", "⅛", "¼", "⅜", "½", "⅝", "¾", "⅞"]
+
+/** Returns `value` without its unit. Inches that are a whole number of eighths use a fraction. */
+export function formatMeasurementValue(value: number, unit: MeasurementUnit): string {
+  const integerPart = Math.floor(value)
+  const fraction = unit === "in" ? EIGHTHS[(value - integerPart) * 8] : undefined
+  if (!fraction) return String(value)
+  return integerPart === 0 ? fraction : `${integerPart}${fraction}`
+}
