@@ -2,6 +2,8 @@ import { createBuiltInTemplates } from "./measurements/built-in-templates"
 import type { MutationContext } from "./mutation"
 import { DOCUMENT_VERSION, type Language, type ShopDocument } from "./schema"
 
+const NEVER_CHECKED_AT = new Date(0).toISOString()
+
 /** Returns the document of a fresh install, at the first onboarding step. */
 export function createEmptyDocument(
   language: Language,
@@ -26,6 +28,6 @@ export function createEmptyDocument(
       showMeasurementsOnSlip: true,
       footer: "",
     },
-    entitlement: { active: false, plan: null, checkedAt: now.toISOString() },
+    entitlement: { active: false, plan: null, checkedAt: NEVER_CHECKED_AT },
   }
 }

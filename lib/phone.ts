@@ -7,6 +7,8 @@ import {
 import { normalizeNumericText } from "./text"
 
 export const PHONE_PATTERN = /^\+?\d{7,15}$/
+// A longer number that starts with the calling code was typed without its plus sign.
+const MAX_NATIONAL_LENGTH = 10
 
 export function isCallingCode(text: string): boolean {
   return getCountries().some((country) => getCountryCallingCode(country) === text)
@@ -24,16 +26,14 @@ export function parsePhone(text: string): string | null {
 }
 
 /**
- * Removes the prefix `+<callingCode>`, `00<callingCode>` or `0` from `phone`, so every spelling
- * of one number compares equal. `phone` may be partial.
+ * Removes the country or trunk prefix from `phone`, so every spelling of one number compares
+ * equal. `phone` may be partial.
  */
 export function toNationalDigits(phone: string, callingCode: string): string {
-  const internationalPhone = phone.replace(/^00/, "+")
-  const countryPrefix = `+${callingCode}`
-  const nationalPhone = internationalPhone.startsWith(countryPrefix)
-    ? internationalPhone.slice(countryPrefix.length)
-    : internationalPhone
-  return nationalPhone.replace(/^0/, "")
+  const countryPrefixes = [`+${callingCode}`, `00${callingCode}`]
+  if (phone.length > MAX_NATIONAL_LENGTH) countryPrefixes.push(callingCode)
+  const countryPrefix = countryPrefixes.find((prefix) => phone.startsWith(prefix)) ?? ""
+  return phone.slice(countryPrefix.length).replace(/^0/, "")
 }
 
 function toPhoneNumber(phone: string, callingCode: string): PhoneNumber | undefined {

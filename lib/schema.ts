@@ -45,7 +45,12 @@ function createOptionalTextSchema(field: keyof typeof MAX_LENGTHS) {
 }
 
 const idSchema = v.pipe(v.string(), v.nonEmpty(), v.maxLength(100))
-const dateTimeSchema = v.pipe(v.string(), v.check(isIsoDateTime))
+// Normalized to UTC, because datetimes are compared as strings.
+const dateTimeSchema = v.pipe(
+  v.string(),
+  v.check(isIsoDateTime),
+  v.transform((text) => new Date(text).toISOString()),
+)
 const calendarDateSchema = v.pipe(v.string(), v.check(isCalendarDate))
 const phoneSchema = v.pipe(v.string(), v.regex(PHONE_PATTERN, "phoneInvalid"))
 const notesSchema = createOptionalTextSchema("notes")

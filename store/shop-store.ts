@@ -68,11 +68,11 @@ export type ShopState = DocumentState &
   ReturnType<typeof createMutationActions>
 export type ShopStore = StoreApi<ShopState>
 
-export function createShopStore({
-  storage,
-  clock,
-  system,
-}: Pick<Services, "storage" | "clock" | "system">): ShopStore {
+type ShopStoreServices = Pick<Services, "storage" | "clock"> & {
+  system: Pick<Services["system"], "createId" | "getDeviceLanguage">
+}
+
+export function createShopStore({ storage, clock, system }: ShopStoreServices): ShopStore {
   const createContext = (): MutationContext => ({ now: clock.now(), createId: system.createId })
 
   return createStore<ShopState>()((set, get, store) => ({

@@ -1,0 +1,93 @@
+import { screen } from "@testing-library/react-native"
+import * as balances from "@/lib/balances"
+import { buildCustomer, buildDocument, buildOrder } from "@/test/factories"
+import { enterText, openTab, pressButton, pressByRole, renderApp } from "@/test/render-app"
+
+const document = buildDocument({
+  customers: [buildCustomer(), buildCustomer({ id: "sara", name: "Sara Malik" })],
+  orders: [
+    buildOrder({ dueDate: "2027-01-10" }),
+    buildOrder({ number: 2, customerId: "sara", status: "in_progress", dueDate: "2027-01-20" }),
+  ],
+})
+
+async function openOrders() {
+  const app = await renderApp({ document })
+  await openTab("Orders")
+  return app
+}
+
+function listCustomerNames() {
+  return screen.queryAllByText(/^(Ali Raza|Sara Malik)$/).map((name) => name.props.children)
+}
+
+it("advances a status in one tap", async () => {
+  const { readDocument } = await openOrders()
+
+  await pressButton("Complete #0002")
+
+  expect((await readDocument()).orders[1].status).toBe("completed")
+})
+
+it("restores the status on Undo", async () => {
+  const { readDocument } = await openOrders()
+
+  await pressButton("Complete #0002")
+  await pressButton("Undo")
+
+  expect((await readDocument()).orders[1]).toEqual({
+    ...document.orders[1],
+    updatedAt: expect.any(String),
+  })
+})
+
+it("filters by a status chip", async () => {
+  await openOrders()
+
+  await pressByRole("checkbox", "In Progress")
+
+  expect(listCustomerNames()).toEqual(["Sara Malik"])
+})
+
+it("counts on a chip the orders that it lists together with the selected chip", async () => {
+  await openOrders()
+
+  await pressByRole("checkbox", "In Progress")
+
+  expect(screen.getByRole("checkbox", { name: "This week" })).toHaveTextContent("This week0")
+})
+
+it("switches the sort", async () => {
+  await openOrders()
+
+  await pressButton("Sorted by: Due date")
+
+  expect(screen.getByRole("button", { name: "Sorted by: Newest" })).toBeOnTheScreen()
+})
+
+describe("with no matching order", () => {
+  beforeEach(async () => {
+    await openOrders()
+    await pressByRole("checkbox", "Pending")
+    await enterText("Name, phone or order number", "sara")
+  })
+
+  it("names the query and the filter", () => {
+    expect(screen.getByText("Nothing matches “sara”, Pending.")).toBeOnTheScreen()
+  })
+
+  it("clears both in one tap", async () => {
+    await pressButton("Show all orders")
+
+    expect(listCustomerNames()).toEqual(["Ali Raza", "Sara Malik"])
+  })
+})
+
+it("does not recompute the hidden Dashboard after a status change", async () => {
+  await openOrders()
+  const selectBalances = jest.spyOn(balances, "selectBalances")
+
+  await pressButton("Complete #0002")
+
+  expect(selectBalances).not.toHaveBeenCalled()
+})

@@ -1,0 +1,29 @@
+import { expect } from "@playwright/test"
+import { openFeaturedOrder } from "../demo-steps"
+import { test } from "../fixtures"
+
+// Jest replaces the sheet library, so its own dismissal is tested here.
+
+test.beforeEach(async ({ app, page }) => {
+  await app.openApp({ scenario: "demo" })
+  await openFeaturedOrder(app)
+  await app.pressButton("Add payment")
+  await app.pressButton("Full balance")
+  await page.mouse.click(195, 100)
+})
+
+test("a sheet dismissed by its backdrop returns with its text after Keep editing", async ({
+  app,
+  page,
+}) => {
+  await app.pressButton("Keep editing")
+
+  await expect(page.getByRole("textbox", { name: "Amount" })).toHaveValue("2800")
+})
+
+test("a sheet dismissed by its backdrop reopens blank after Discard", async ({ app, page }) => {
+  await app.pressButton("Discard")
+  await app.pressButton("Add payment")
+
+  await expect(page.getByRole("textbox", { name: "Amount" })).toHaveValue("")
+})
