@@ -1,7 +1,7 @@
 import type { MeasurementUnit } from "../schema"
 
-/** The characters for 1/8 to 7/8, at the index of their numerator. */
-export const EIGHTHS = ["", "⅛", "¼", "⅜", "½", "⅝", "¾", "⅞"]
+// Indexed by numerator. Inter, Vazirmatn and Roboto Mono have all seven; Noto Nastaliq has none.
+const EIGHTHS = ["", "⅛", "¼", "⅜", "½", "⅝", "¾", "⅞"]
 
 /** Returns `value` without its unit. Inches that are a whole number of eighths use a fraction. */
 export function formatMeasurementValue(value: number, unit: MeasurementUnit): string {

@@ -1,1 +1,41 @@
-export const templates = {}
+export const templates = {
+  title: "Measurement templates",
+  intro: "A template lists what you measure. Changing one never changes saved measurements.",
+  builtIn: "Built-in",
+  fieldCount_one: "{{count}} field",
+  fieldCount_other: "{{count}} fields",
+  newTemplate: "New template",
+  edit: "Edit template",
+  actionsFor: "Actions for {{name}}",
+  duplicate: "Duplicate",
+  copyName: "{{name}} copy",
+  editor: {
+    name: "Template name",
+    namePlaceholder: "Frock, school uniform…",
+    fields: "Fields",
+    fieldName: "Field {{position}} name",
+    fieldPlaceholder: "Field name",
+    fieldUnit: "Field {{position}} in {{unit}}",
+    addField: "Add field",
+    deleteField: "Delete field {{position}}",
+    reorder: "Reorder",
+    moveUp: "Move {{label}} up",
+    moveDown: "Move {{label}} down",
+    moved: "{{label}} is now {{position}} of {{fieldCount}}",
+    save: "Save template",
+    saved: "Template saved",
+  },
+  reset: {
+    action: "Reset to original",
+    title: "Reset {{name}}?",
+    message:
+      "Your changes to its name and fields will be lost. Saved measurements stay as they are.",
+    done: "Template reset",
+  },
+  delete: {
+    action: "Delete template",
+    title: "Delete {{name}}?",
+    message: "The template and its fields will be deleted. Saved measurements stay as they are.",
+    done: "Template deleted",
+  },
+}

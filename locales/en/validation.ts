@@ -15,10 +15,13 @@ export const validation = {
   footerTooLong: "Use {{footer}} characters or fewer",
   phoneInvalid: "Enter one phone number of 7 to 15 digits",
   callingCodeInvalid: "Enter a country calling code, such as 92",
+  orderNumberInvalid: "Enter a whole number from 1 to 999,999",
   amountRequired: "Enter an amount",
   amountInvalid: "Enter an amount like 1500 or 1500.50",
   amountNotPositive: "Enter an amount above 0",
   amountTooLarge: "Enter an amount up to 99,999,999",
+  measurementInvalid: "Enter a number from 0 to 200, like 40 or 40.5",
+  measurementUnitMismatch: "Enter it in the unit shown in the field",
   customerRequired: "Choose a customer",
   itemsRequired: "Add at least one item",
 }

@@ -1,4 +1,4 @@
-/** Built-in field labels, garments and template names, keyed by their stored English text. */
+/** Built-in field labels, garments, template names and styles, keyed by their stored English text. */
 export const URDU_TERMS = new Map([
   ["Kameez length", "قمیض لمبائی"],
   ["Shoulder", "تیرا"],
@@ -51,4 +51,21 @@ export const URDU_TERMS = new Map([
   ["Embroidery", "کڑھائی"],
   ["Lining", "استر"],
   ["Coat or sherwani", "کوٹ / شیروانی"],
+  ["Shirt collar", "شرٹ کالر"],
+  ["Ban collar", "بین"],
+  ["Half ban", "ہاف بین"],
+  ["Round ban", "گول بین"],
+  ["Round neck", "گول گلا"],
+  ["V neck", "وی گلا"],
+  ["Round cuff", "گول کف"],
+  ["Square cuff", "چورس کف"],
+  ["Cut-corner cuff", "کٹ کف"],
+  ["Double cuff", "ڈبل کف"],
+  ["No cuff", "سادہ آستین"],
+  ["Round daman", "گول دامن"],
+  ["Square daman", "چورس دامن"],
+  ["Front pocket", "سامنے جیب"],
+  ["One side pocket", "ایک سائیڈ جیب"],
+  ["Two side pockets", "ڈبل سائیڈ جیب"],
+  ["Shalwar pocket", "شلوار جیب"],
 ])

@@ -15,10 +15,13 @@ export const validation = {
   footerTooLong: "زیادہ سے زیادہ {{footer}} حروف لکھیں",
   phoneInvalid: "ایک فون نمبر لکھیں جس میں 7 سے 15 ہندسے ہوں",
   callingCodeInvalid: "ملک کا کوڈ لکھیں، جیسے 92",
+  orderNumberInvalid: "1 سے 999,999 تک کوئی پورا نمبر لکھیں",
   amountRequired: "رقم لکھیں",
   amountInvalid: "رقم اس طرح لکھیں: 1500 یا 1500.50",
   amountNotPositive: "صفر سے زیادہ رقم لکھیں",
   amountTooLarge: "زیادہ سے زیادہ 99,999,999 لکھیں",
+  measurementInvalid: "ناپ 0 سے 200 تک لکھیں، جیسے 40 یا 40.5",
+  measurementUnitMismatch: "ناپ اسی اکائی میں لکھیں جو خانے میں درج ہے",
   customerRequired: "گاہک منتخب کریں",
   itemsRequired: "کم از کم ایک کپڑا شامل کریں",
 }
