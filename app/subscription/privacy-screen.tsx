@@ -1,4 +1,5 @@
-// SCAFFOLD
+import { LegalDocument } from "@/components/subscription/legal-document"
+
 export function PrivacyScreen() {
-  return null
+  return <LegalDocument name="privacy" icon="shield-checkmark-outline" />
 }

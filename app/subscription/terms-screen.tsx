@@ -1,4 +1,5 @@
-// SCAFFOLD
+import { LegalDocument } from "@/components/subscription/legal-document"
+
 export function TermsScreen() {
-  return null
+  return <LegalDocument name="terms" icon="document-text-outline" />
 }

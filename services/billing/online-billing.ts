@@ -1,0 +1,51 @@
+import type * as Network from "expo-network"
+import type { PlanPrice } from "@/lib/subscription/products"
+import { BillingError, toBillingError, type BillingService } from "./billing-service"
+import { enforceQueryTimeout } from "./query-timeout"
+
+type NetworkMonitor = Pick<typeof Network, "getNetworkStateAsync" | "addNetworkStateListener">
+
+/**
+ * Calls `store` only while `network` is online. Offline, both stores answer from a cache that can
+ * be empty, which is indistinguishable from an account without a subscription.
+ */
+export function createOnlineBilling(
+  store: BillingService,
+  network: NetworkMonitor,
+): BillingService {
+  async function callStore<Result>(request: () => Promise<Result>): Promise<Result> {
+    try {
+      const { isInternetReachable } = await enforceQueryTimeout(network.getNetworkStateAsync())
+      if (isInternetReachable) return await request()
+    } catch (error) {
+      throw toBillingError(error)
+    }
+    throw new BillingError("unavailable", "isInternetReachable is false")
+  }
+
+  async function getPlans(): Promise<PlanPrice[]> {
+    const prices = await callStore(() => store.getPlans())
+    if (prices.length > 0) return prices
+    throw new BillingError("unavailable", `Store ${store.storeId} returned no products`)
+  }
+
+  function subscribeToUpdates(listener: () => void): () => void {
+    const unsubscribeFromStore = store.subscribeToUpdates(listener)
+    const networkSubscription = network.addNetworkStateListener(({ isInternetReachable }) => {
+      if (isInternetReachable) listener()
+    })
+    return () => {
+      unsubscribeFromStore()
+      networkSubscription.remove()
+    }
+  }
+
+  return {
+    storeId: store.storeId,
+    getPlans,
+    purchase: (plan) => callStore(() => store.purchase(plan)),
+    restore: () => callStore(() => store.restore()),
+    getEntitlement: () => callStore(() => store.getEntitlement()),
+    subscribeToUpdates,
+  }
+}
