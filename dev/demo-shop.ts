@@ -8,6 +8,7 @@ import type {
   ShopDocument,
 } from "@/lib/schema"
 import { DEMO_MEASUREMENTS, DEMO_TEXT } from "./demo-content"
+import { DEMO_LOGO_URI } from "./demo-logo"
 import { createDemoOrders, getHistoryDayCount } from "./demo-orders"
 import { createSeededRandom, type SeededRandom } from "./seeded-random"
 
@@ -87,7 +88,13 @@ export function createDemoShop({
   return {
     ...document,
     onboardingStep: undefined,
-    profile: { ...document.profile, shopName, address, phone: "04230000000" },
+    profile: {
+      ...document.profile,
+      shopName,
+      address,
+      phone: "04230000000",
+      logoUri: DEMO_LOGO_URI,
+    },
     customers,
     measurementSets,
     ...createDemoOrders({ orderCount, measurementSets, now, random }),

@@ -10,8 +10,10 @@ const DEMO_ORDER_COUNT = 175
 type ScenarioOptions = { now: Date; language: Language }
 
 function createFreeShop(orderCount: number, options: ScenarioOptions): ShopDocument {
+  const document = createDemoShop({ orderCount, ...options })
   return {
-    ...createDemoShop({ orderCount, ...options }),
+    ...document,
+    profile: { ...document.profile, logoUri: undefined },
     printer: undefined,
     entitlement: { active: false, plan: null, checkedAt: options.now.toISOString() },
   }

@@ -26,12 +26,12 @@ export function groupByKey<Item, Key>(
   getKey: (item: Item) => Key,
 ): Map<Key, Item[]> {
   const groups = new Map<Key, Item[]>()
-  for (const item of items) {
+  items.forEach((item) => {
     const key = getKey(item)
     const group = groups.get(key)
     if (group) group.push(item)
     else groups.set(key, [item])
-  }
+  })
   return groups
 }
 

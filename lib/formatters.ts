@@ -9,6 +9,7 @@ import type { BusinessProfile, OrderItem } from "./schema"
 
 export type DateStyle =
   | "short" // 9 Jan, or 9 Jan 2026 outside the current year
+  | "dayMonth" // 9 Jan
   | "full" // 9 Jan 2027
   | "weekdayShort" // Sat 9 Jan, with the year as in `short`
   | "weekdayLong" // Saturday, 9 January
@@ -54,10 +55,12 @@ export function createFormatters({
     const year = localDate.getFullYear()
     const month = `${names.shortMonths[localDate.getMonth()]}`
     const weekday = `${names.shortWeekdays[localDate.getDay()]}`
-    const full = `${day} ${month} ${year}`
-    const short = year === currentYear ? `${day} ${month}` : full
+    const dayMonth = `${day} ${month}`
+    const full = `${dayMonth} ${year}`
+    const short = year === currentYear ? dayMonth : full
     const textByStyle: Record<DateStyle, string> = {
       short,
+      dayMonth,
       full,
       weekdayShort: `${weekday} ${short}`,
       weekdayLong: `${names.weekdays[localDate.getDay()]}${comma}${day} ${names.months[localDate.getMonth()]}`,

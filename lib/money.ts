@@ -33,20 +33,29 @@ export function subtractAmounts(minuend: number, subtrahend: number): number {
 
 type PricedItem = Pick<OrderItem, "quantity" | "unitPrice">
 
-export function calculateLineTotal(item: PricedItem): number {
-  return fromMinorUnits(item.quantity * toMinorUnits(item.unitPrice))
+function addItemMinorUnits(minorUnits: number, item: PricedItem): number {
+  return minorUnits + item.quantity * toMinorUnits(item.unitPrice)
+}
+
+function addPaymentMinorUnits(minorUnits: number, payment: Payment): number {
+  return minorUnits + toMinorUnits(payment.amount)
 }
 
 export function calculateTotal(items: readonly PricedItem[]): number {
-  return sumAmounts(items, calculateLineTotal)
+  return fromMinorUnits(items.reduce(addItemMinorUnits, 0))
+}
+
+export function calculateLineTotal(item: PricedItem): number {
+  return calculateTotal([item])
 }
 
 export function calculatePaid(payments: readonly Payment[]): number {
-  return sumAmounts(payments, (payment) => payment.amount)
+  return fromMinorUnits(payments.reduce(addPaymentMinorUnits, 0))
 }
 
 export function calculateBalance(order: Order, orderPayments: readonly Payment[]): number {
-  return subtractAmounts(calculateTotal(order.items), calculatePaid(orderPayments))
+  const totalMinorUnits = order.items.reduce(addItemMinorUnits, 0)
+  return fromMinorUnits(totalMinorUnits - orderPayments.reduce(addPaymentMinorUnits, 0))
 }
 
 /** Formats `amount` as `125,000`, with two decimals only if it has a fractional part. */

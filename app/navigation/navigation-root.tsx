@@ -24,8 +24,9 @@ export function NavigationRoot() {
     >
       <DialogProvider>
         <SheetProvider>
-          <StackNavigator />
+          {/* First, because the bar of a failed print job takes space above the navigator. */}
           <PrintOverlay />
+          <StackNavigator />
           <BackupOverlay />
         </SheetProvider>
         <ToastOverlay />

@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from "@react-navigation/native"
 import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 import type { OrderFilter } from "@/lib/orders/order-filter"
 import type { OrderFormSource } from "@/lib/orders/order-form"
+import type { StatisticsOrderQuery } from "@/lib/statistics/order-query"
 import type { GatedFeature } from "@/lib/subscription/feature-gate"
 
 export type TabParamList = {
@@ -30,7 +31,8 @@ export type StackParamList = {
   ReceiptLayout: undefined
   Receipt: { orderId: string }
   Balances: undefined
-  BusinessProfile: undefined
+  StatisticsOrders: StatisticsOrderQuery
+  BusinessProfile: { shouldFocusOrderNumber: boolean } | undefined
   Snapshots: undefined
   About: undefined
   Licenses: undefined

@@ -16,6 +16,7 @@ import { AboutScreen } from "../settings/about-screen"
 import { BusinessProfileScreen } from "../settings/business-profile-screen"
 import { LicensesScreen } from "../settings/licenses-screen"
 import { BalancesScreen } from "../statistics/balances-screen"
+import { StatisticsOrdersScreen } from "../statistics/statistics-orders-screen"
 import { PaywallScreen } from "../subscription/paywall-screen"
 import { PrivacyScreen } from "../subscription/privacy-screen"
 import { TermsScreen } from "../subscription/terms-screen"
@@ -36,6 +37,7 @@ const shopScreens = (
     <Stack.Screen name="ReceiptLayout" component={ReceiptLayoutScreen} />
     <Stack.Screen name="Receipt" component={ReceiptScreen} />
     <Stack.Screen name="Balances" component={BalancesScreen} />
+    <Stack.Screen name="StatisticsOrders" component={StatisticsOrdersScreen} />
     <Stack.Screen name="BusinessProfile" component={BusinessProfileScreen} />
     <Stack.Screen name="Snapshots" component={SnapshotsScreen} />
     <Stack.Screen name="About" component={AboutScreen} />

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
-import { RestoreOptions } from "@/components/backup/restore-options"
+import { RestoreOptions, SnapshotOffer } from "@/components/backup/restore-options"
 import { LanguageOptions } from "@/components/settings/language-options"
 import { AppLogo } from "@/components/ui/app-logo"
 import { AppText } from "@/components/ui/app-text"
@@ -21,6 +21,7 @@ export function LanguageStep() {
       footer={<Button label={t("onboarding.continue")} onPress={() => setOnboardingStep("shop")} />}
     >
       <View className="grow justify-center gap-3 px-2 pt-8">
+        <SnapshotOffer />
         <AppLogo size={88} />
         <AppText role="heading" variant="display" className="mt-3">
           {t("onboarding.headline")}

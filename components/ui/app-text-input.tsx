@@ -6,6 +6,9 @@ import { useServices } from "@/providers/services-provider"
 import { useColors } from "@/providers/theme-provider"
 import { getFontStyle, MAX_FONT_SCALE, type TextVariant, type TextWeight } from "./typography"
 
+// Keeps `40½` and `0300 1234567` in order in Urdu. Android reads the first property, iOS the second.
+const NUMERIC_DIRECTION_STYLE = { direction: "ltr", writingDirection: "ltr" } as const
+
 /** True inside a `Sheet`, which follows the keyboard only for its own text input component. */
 export const IsInSheetContext = createContext(false)
 
@@ -52,7 +55,7 @@ export function AppTextInput({
         fontFamily,
         fontSize,
         textAlign: physicalSides[align],
-        writingDirection: isNumeric ? "ltr" : undefined,
+        ...(isNumeric && NUMERIC_DIRECTION_STYLE),
       }}
       {...inputProps}
     />

@@ -10,7 +10,7 @@ import { TextButton } from "./text-button"
 const SHORT_DURATION_MS = 2500
 const LONG_DURATION_MS = 6000
 // Above the tab bar and the floating button.
-const BOTTOM_OFFSET = 148
+export const TOAST_BOTTOM_OFFSET = 148
 
 const ICONS = {
   success: "checkmark-circle",
@@ -83,7 +83,7 @@ export function ToastOverlay() {
       type="app"
       config={TOAST_CONFIG}
       position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      bottomOffset={insets.bottom + TOAST_BOTTOM_OFFSET}
     />
   )
 }

@@ -10,7 +10,7 @@ import {
   type NotFoundRefusal,
 } from "../mutation"
 import { paymentSchema, type Order, type Payment, type ShopDocument } from "../schema"
-import { selectOrder, selectOrderPayments } from "../selectors"
+import { selectOrder } from "../selectors"
 
 export type PaymentRefusal =
   NotFoundRefusal | { reason: "exceeds_balance" } | { reason: "future_date" }
@@ -21,7 +21,9 @@ export function selectPayableAmount(
   order: Order,
   paymentId: string,
 ): number {
-  const otherPayments = selectOrderPayments(document, order.id).filter(({ id }) => id !== paymentId)
+  const otherPayments = document.payments.filter(
+    (payment) => payment.orderId === order.id && payment.id !== paymentId,
+  )
   return calculateBalance(order, otherPayments)
 }
 
