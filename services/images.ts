@@ -23,11 +23,18 @@ async function pickLogo(): Promise<string | null> {
   return `data:image/png;base64,${base64}`
 }
 
+function waitForFrame(): Promise<number> {
+  return new Promise((resolve) => requestAnimationFrame(resolve))
+}
+
+async function captureView(view: View): Promise<string> {
+  // A view that has just been laid out is mounted in the next frame, and drawn by the one after.
+  await waitForFrame()
+  await waitForFrame()
+  // Without useRenderInContext, iOS cannot capture a view that is taller than the screen.
+  return captureRef(view, { format: "png", result: "base64", useRenderInContext: true })
+}
+
 export function createNativeImageService(): ImageService {
-  return {
-    pickLogo,
-    // Without useRenderInContext, iOS cannot capture a view that is taller than the screen.
-    captureView: (view) =>
-      captureRef(view, { format: "png", result: "base64", useRenderInContext: true }),
-  }
+  return { pickLogo, captureView }
 }

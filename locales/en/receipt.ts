@@ -1,1 +1,35 @@
-export const receipt = {}
+export const receipt = {
+  kind: { receipt: "Receipt", slip: "Slip" },
+  share: "Share as image",
+  shareFailed: "Could not share the image",
+  paperWidth: "{{width}} mm paper",
+  paper: {
+    order: "Order {{orderNumber}}",
+    due: "Due {{date}}",
+    orderDate: "Order date",
+    total: "Total",
+    balance: "BALANCE",
+    paid: "Paid",
+    measurements: "Measurements",
+    measurement: { in: "{{value}} in", cm: "{{value}} cm" },
+    testPage: "Test page",
+    rulerHint: "The numbers should fill exactly one line. If not, change the paper width.",
+  },
+  layout: {
+    title: "Receipt layout",
+    sampleOrder: "Sample order",
+    sampleCustomer: "Ali Raza",
+    toggle: {
+      showLogo: "Logo",
+      showAddress: "Address",
+      showPhone: "Phone",
+      showItems: "Line items",
+      showPayments: "Payments",
+      showMeasurementsOnSlip: "Measurements (slip only)",
+    },
+    notAdded: "Not added yet",
+    editProfile: "Edit logo, address and phone",
+    footer: "Footer",
+    footerPlaceholder: "A thank-you or your shop’s terms",
+  },
+}

@@ -1,1 +1,35 @@
-export const receipt = {}
+export const receipt = {
+  kind: { receipt: "رسید", slip: "پرچی" },
+  share: "تصویر بنا کر بھیجیں",
+  shareFailed: "تصویر نہیں بھیجی جا سکی",
+  paperWidth: "{{width}} ملی میٹر کاغذ",
+  paper: {
+    order: "آرڈر {{orderNumber}}",
+    due: "ڈیلیوری {{date}}",
+    orderDate: "آرڈر کی تاریخ",
+    total: "کل رقم",
+    balance: "بقایا",
+    paid: "ادا شدہ",
+    measurements: "ناپ",
+    measurement: { in: "{{value}} انچ", cm: "{{value}} سینٹی میٹر" },
+    testPage: "ٹیسٹ پرنٹ",
+    rulerHint: "ہندسوں سے پوری ایک لائن بھرنی چاہیے۔ ایسا نہ ہو تو کاغذ کی چوڑائی بدلیں۔",
+  },
+  layout: {
+    title: "رسید کا ڈیزائن",
+    sampleOrder: "نمونے کا آرڈر",
+    sampleCustomer: "علی رضا",
+    toggle: {
+      showLogo: "لوگو",
+      showAddress: "پتہ",
+      showPhone: "فون نمبر",
+      showItems: "کپڑوں کی تفصیل",
+      showPayments: "ادائیگیاں",
+      showMeasurementsOnSlip: "ناپ (صرف پرچی پر)",
+    },
+    notAdded: "ابھی شامل نہیں کیا",
+    editProfile: "لوگو، پتہ اور فون نمبر تبدیل کریں",
+    footer: "آخر میں پیغام",
+    footerPlaceholder: "شکریہ یا دکان کی شرائط",
+  },
+}

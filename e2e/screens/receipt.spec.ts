@@ -1,0 +1,51 @@
+import { defineScreenshot } from "../define-screenshot"
+import { openFeaturedOrder } from "../demo-steps"
+
+async function openReceiptFromMenu({ t, pressButton }) {
+  await pressButton(t("common.moreActions"))
+  await pressButton(t("orderDetail.viewReceipt"))
+}
+
+async function openFeaturedReceipt(app) {
+  await openFeaturedOrder(app)
+  await openReceiptFromMenu(app)
+}
+
+async function openLayout({ t, openTab, pressButton }) {
+  await openTab("Settings")
+  await pressButton(t("receipt.layout.title"))
+}
+
+function selectSlip({ t, pressByRole }) {
+  return pressByRole("radio", t("receipt.kind.slip"))
+}
+
+defineScreenshot("receipt.main", { scenario: "demo" }, openFeaturedReceipt)
+defineScreenshot("receipt.locked", { scenario: "expired" }, openFeaturedReceipt)
+
+defineScreenshot("receipt.slip", { scenario: "demo" }, async (app) => {
+  await openFeaturedReceipt(app)
+  await selectSlip(app)
+})
+
+defineScreenshot("receipt.extreme", { scenario: "extreme" }, async (app) => {
+  await app.openTab("Orders")
+  await app.pressButton(/#0001.*·/)
+  await openReceiptFromMenu(app)
+})
+
+defineScreenshot("receipt-layout.main", { scenario: "demo" }, openLayout)
+defineScreenshot("receipt-layout.new-shop", { scenario: "new-shop" }, openLayout)
+
+defineScreenshot("receipt-layout.slip", { scenario: "demo" }, async (app) => {
+  await openLayout(app)
+  await app.pressByRole("switch", app.t("receipt.layout.toggle.showLogo"))
+  await selectSlip(app)
+})
+
+defineScreenshot("receipt-layout.invalid", { scenario: "demo" }, async (app) => {
+  await openLayout(app)
+  const longFooter = `${app.t("receipt.layout.footerPlaceholder")} `.repeat(6)
+  await app.enterText(app.t("receipt.layout.footer"), longFooter)
+  await app.page.getByRole("alert").scrollIntoViewIfNeeded()
+})
