@@ -1,1 +1,121 @@
-export const backup = {}
+export const backup = {
+  groupTitle: "آپ کا ریکارڈ",
+  groupNote: "آپ کا ریکارڈ صرف اسی فون میں ہے۔ فون گم ہو سکتا ہے، اس لیے بیک اپ کہیں اور رکھیں۔",
+  exportBackup: "بیک اپ بنائیں",
+  importBackup: "بیک اپ بحال کریں",
+  neverExported: "کبھی نہیں",
+  daysAgo_one: "{{count}} دن پہلے",
+  daysAgo_other: "{{count}} دن پہلے",
+  restore: "بحال کریں",
+  collections: {
+    customers: "گاہک",
+    orders: "آرڈر",
+    payments: "ادائیگیاں",
+    measurementSets: "ناپ",
+  },
+  counts: {
+    customers_one: "{{total}} گاہک",
+    customers_other: "{{total}} گاہک",
+    orders_one: "{{total}} آرڈر",
+    orders_other: "{{total}} آرڈر",
+    payments_one: "{{total}} ادائیگی",
+    payments_other: "{{total}} ادائیگیاں",
+  },
+  reminder: {
+    neverExported: "آپ کے ریکارڈ کا ابھی کوئی بیک اپ نہیں",
+    lastExported: "آخری بیک اپ {{date}} کو بنا تھا",
+    action: "بیک اپ بنائیں",
+  },
+  export: {
+    title: "کیا فائل محفوظ کر لی؟",
+    message: "بیک اپ تب محفوظ ہے جب اس فون سے باہر ہو: ڈرائیو، ای میل یا واٹس ایپ پر۔",
+    confirm: "جی، محفوظ کر لی",
+    cancel: "ابھی نہیں",
+    done: "بیک اپ محفوظ ہو گیا",
+  },
+  replace: {
+    importTitle: "یہ بیک اپ بحال کریں؟",
+    restoreTitle: "یہ کاپی بحال کریں؟",
+    importColumn: "فائل میں",
+    restoreColumn: "کاپی میں",
+    currentColumn: "فون میں",
+    withRecords:
+      "اس سے {{shopName}} کا سارا ریکارڈ بدل جائے گا۔ موجودہ ریکارڈ کی کاپی رکھی جائے گی تاکہ آپ اسے واپس لا سکیں۔",
+    withoutRecords: "اس سے فون میں موجود دکان کی معلومات اور سیٹنگز بدل جائیں گی۔",
+    firstLaunch: "آپ کی دکان اس ریکارڈ کے ساتھ کھلے گی۔",
+    unreadable: "جو ریکارڈ کھل نہیں سکا وہ بدل جائے گا۔ جتنا پڑھا جا سکے، پہلے اس کی کاپی بنے گی۔",
+    confirmReplace: "میرا ریکارڈ بدل دیں",
+    confirmImport: "بحال کریں",
+  },
+  progress: {
+    exporting: "بیک اپ تیار ہو رہا ہے",
+    validating: "سارا ریکارڈ جانچا جا رہا ہے",
+    saving: "دکان محفوظ ہو رہی ہے",
+    message: "بخیہ کو کھلا رکھیں۔",
+  },
+  failures: {
+    too_large: {
+      title: "یہ فائل بہت بڑی ہے",
+      message: "بیک اپ زیادہ سے زیادہ {{megabytes}} ایم بی کا ہوتا ہے۔ کچھ نہیں بدلا۔",
+    },
+    not_recognized: {
+      title: "یہ بیک اپ فائل درست نہیں",
+      message:
+        "یہ خراب ہے، بخیہ کے نئے ورژن کی ہے، یا بیک اپ نہیں ہے۔ bakhiya-backup نام کی فائل ڈھونڈیں۔ کچھ نہیں بدلا۔",
+    },
+    read_failed: {
+      title: "فائل نہیں کھل سکی",
+      message: "اسے فون میں ڈاؤن لوڈ کر کے دوبارہ چنیں۔ کچھ نہیں بدلا۔",
+    },
+    snapshot_damaged: {
+      title: "یہ کاپی خراب ہے",
+      message: "کوئی اور کاپی یا بیک اپ بحال کریں۔ کچھ نہیں بدلا۔",
+    },
+    save_failed: {
+      title: "محفوظ نہیں ہو سکا",
+      message: "فون میں جگہ خالی کر کے دوبارہ کوشش کریں۔ کچھ نہیں بدلا۔",
+    },
+    share_failed: {
+      title: "فائل نہیں بھیجی جا سکی",
+      message: "فون میں جگہ خالی کر کے دوبارہ کوشش کریں۔",
+    },
+  },
+  chooseAnotherFile: "دوسری فائل چنیں",
+  review: {
+    title: "آپ کی دکان بحال ہو گئی",
+    nextOrderNumber: "اگلا آرڈر نمبر",
+    message: "اگر کسی گاہک کے پاس اس نمبر یا اس سے آگے کی رسید ہے تو نمبر ابھی بڑھا لیں۔",
+    keep: "یہی نمبر رکھیں",
+    raise: "نمبر بڑھائیں",
+  },
+  snapshots: {
+    title: "خودکار کاپیاں",
+    introduction:
+      "یہ کاپیاں بخیہ خود بناتا ہے۔ ایپ کے ساتھ یہ بھی مٹ جاتی ہیں، اس لیے بیک اپ بھی بنائیں۔",
+    rotating: "آخری تین دن",
+    retained: "آپ کے حذف کرنے تک محفوظ",
+    storageDumps: "جو ریکارڈ کھل نہیں سکا",
+    storageDumpDescription: "کسی ماہر سے ٹھیک کرانے کے لیے",
+    emptyTitle: "ابھی کوئی کاپی نہیں",
+    emptyMessage: "پہلا گاہک شامل ہونے کے بعد، ایپ سے نکلنے پر بخیہ یہاں کاپی رکھے گا۔",
+    fileError: "کاپیاں تازہ نہیں ہو سکیں۔ فون میں جگہ خالی کریں۔",
+    share: "فائل بھیجیں",
+    delete: "حذف کریں",
+    deleteTitle: "یہ کاپی حذف کریں؟",
+    deleteMessage: "یہ کاپی ({{date}}) واپس نہیں آ سکے گی۔ آپ کی دکان ویسی ہی رہے گی۔",
+    found: "آپ کی دکان اس فون میں موجود ہے",
+    restoreShop: "میری دکان بحال کریں",
+  },
+  recovery: {
+    toast: "محفوظ ریکارڈ پڑھا نہیں جا سکا",
+    title: "آپ کا ریکارڈ نہیں کھلا",
+    message: "کچھ حذف نہیں ہوا۔ دوبارہ کوشش کریں، یا کسی کاپی سے دکان واپس لائیں۔",
+    snapshots: "خودکار کاپی بحال کریں",
+    otherOptions: "دوسرے طریقے",
+    startNewShop: "نئی دکان شروع کریں",
+    newShopTitle: "نئی دکان شروع کریں؟",
+    newShopMessage:
+      "نہ کوئی گاہک ہوگا نہ آرڈر۔ جتنا ریکارڈ پڑھا جا سکے، اس کی فائل سیٹنگز میں خودکار کاپیوں کے ساتھ رکھی جائے گی۔",
+    newShopConfirm: "خالی دکان سے شروع کریں",
+  },
+}
