@@ -28,6 +28,15 @@ module.exports = {
   },
   plugins: [
     "./plugins/with-async-storage-size",
+    [
+      "react-native-ble-manager",
+      {
+        neverForLocation: true,
+        bluetoothAlwaysPermission:
+          "Bakhiya uses Bluetooth to find your receipt printer and print receipts and slips.",
+      },
+    ],
+    "./plugins/with-legacy-bluetooth-permissions",
     "@react-native-community/datetimepicker",
     [
       "expo-image-picker",
