@@ -44,8 +44,8 @@ export function ReceiptLayoutScreen({ navigation }: StackScreenProps<"ReceiptLay
         <View className="flex-1">
           <FormBody>
             {!hasTwoPanes && preview}
-            <LayoutToggles />
             <FooterField />
+            <LayoutToggles />
             <ListCard>
               <ListRow
                 icon="storefront-outline"

@@ -8,7 +8,7 @@ import { getLineLength, type ReceiptRow } from "./row-layout"
 
 // Each function returns the rows of one section, or none if the section is hidden or empty.
 
-const DETAIL_INDENT_COLUMNS = 2
+const PRICE_INDENT_COLUMNS = 2
 // "Urdu is printing correctly". It is on the test page in either language.
 const URDU_TEST_TEXT = "اردو ٹھیک چھپ رہی ہے"
 
@@ -69,7 +69,7 @@ export function createItemRows(
       {
         text: `${item.quantity} x ${formatAmount(item.unitPrice)}`,
         value: formatAmount(calculateLineTotal(item)),
-        indentColumns: DETAIL_INDENT_COLUMNS,
+        indentColumns: PRICE_INDENT_COLUMNS,
       },
     ]
   })
@@ -110,12 +110,14 @@ export function createMeasurementRows(
     value: t(`receipt.paper.measurement.${unit}`, {
       value: simplifyTypography(formatMeasurementValue(value, unit)),
     }),
-    indentColumns: DETAIL_INDENT_COLUMNS,
   }))
 
   return [
-    { text: t("receipt.paper.measurements"), emphasis: "bold" },
-    { text: formatters.translateTerm(templateName) },
+    {
+      text: t("receipt.paper.measurements"),
+      value: formatters.translateTerm(templateName),
+      emphasis: "bold",
+    },
     ...valueRows,
     ...createParagraphRows(notes),
   ]
