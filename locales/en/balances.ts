@@ -1,1 +1,16 @@
-export const balances = {}
+export const balances = {
+  title: "Balances",
+  sort: {
+    largest: "Largest first",
+    oldest: "Oldest first",
+  },
+  dueDaysAgo_one: "Due {{count}} day ago",
+  dueDaysAgo_other: "Due {{count}} days ago",
+  dueInDays_one: "Due in {{count}} day",
+  dueInDays_other: "Due in {{count}} days",
+  empty: {
+    title: "All paid up",
+    message: "Customers who still owe you will be listed here, ready for a call or a reminder.",
+    action: "View orders",
+  },
+}

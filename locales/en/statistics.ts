@@ -1,1 +1,55 @@
-export const statistics = {}
+export const statistics = {
+  period: {
+    "7_days": "7 days",
+    "30_days": "30 days",
+    "6_months": "6 months",
+    year: "Year",
+  },
+  dateRange: "{{startDate}} – {{endDate}}",
+  chartSummary: "Chart: {{title}}. {{values}}",
+  payments: {
+    title: "Payments received",
+    previous: "{{amount}} in the {{dayCount}} days before",
+    change: {
+      up: "Up {{percent}} on the period before",
+      down: "Down {{percent}} on the period before",
+      none: "The same as the period before",
+    },
+    byMethod: "How customers paid",
+    empty: "No payments in this period",
+  },
+  booked: "Orders booked",
+  orderCount_one: "{{count}} order",
+  orderCount_other: "{{count}} orders",
+  completed: "Orders completed",
+  due: "Orders due",
+  onTime: {
+    title: "Completed on time",
+    share: "{{onTimeCount}} of {{completedCount}}",
+    empty: "None completed",
+  },
+  garments: {
+    title: "Most ordered",
+    empty: "No orders booked in this period",
+  },
+  garmentCount_one: "{{count}} garment",
+  garmentCount_other: "{{count}} garments",
+  asOfToday: "As of today",
+  workload: {
+    title: "Workload",
+    unit: "Garments due",
+  },
+  byStatus: "Orders by status",
+  largestBalances: "Largest balances",
+  seeAll: "See all",
+  seeAllBalances: "See all balances",
+  empty: {
+    title: "No figures yet",
+    message: "Book an order to see your payments, workload and balances here.",
+  },
+  noOrders: {
+    title: "No orders here",
+    message: "Choose another day or a longer period.",
+    action: "Back to Statistics",
+  },
+}

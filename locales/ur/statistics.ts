@@ -1,1 +1,55 @@
-export const statistics = {}
+export const statistics = {
+  period: {
+    "7_days": "7 دن",
+    "30_days": "30 دن",
+    "6_months": "6 مہینے",
+    year: "سال",
+  },
+  dateRange: "{{startDate}} تا {{endDate}}",
+  chartSummary: "چارٹ: {{title}}۔ {{values}}",
+  payments: {
+    title: "وصول شدہ رقم",
+    previous: "اس سے پہلے کے {{dayCount}} دن میں {{amount}}",
+    change: {
+      up: "پچھلی مدت سے {{percent}} زیادہ",
+      down: "پچھلی مدت سے {{percent}} کم",
+      none: "پچھلی مدت کے برابر",
+    },
+    byMethod: "ادائیگی کا طریقہ",
+    empty: "اس مدت میں کوئی رقم وصول نہیں ہوئی",
+  },
+  booked: "لکھے گئے آرڈر",
+  orderCount_one: "{{count}} آرڈر",
+  orderCount_other: "{{count}} آرڈر",
+  completed: "تیار ہونے والے آرڈر",
+  due: "جو آرڈر دینے ہیں",
+  onTime: {
+    title: "وقت پر تیار",
+    share: "{{completedCount}} میں سے {{onTimeCount}}",
+    empty: "کوئی تیار نہیں ہوا",
+  },
+  garments: {
+    title: "سب سے زیادہ سلنے والے",
+    empty: "اس مدت میں کوئی آرڈر نہیں لکھا گیا",
+  },
+  garmentCount_one: "{{count}} کپڑا",
+  garmentCount_other: "{{count}} کپڑے",
+  asOfToday: "آج کی صورتحال",
+  workload: {
+    title: "اس ہفتے کا کام",
+    unit: "کپڑے جو دینے ہیں",
+  },
+  byStatus: "آرڈرز کی حالت",
+  largestBalances: "سب سے زیادہ بقایا",
+  seeAll: "سب دیکھیں",
+  seeAllBalances: "سب دیکھیں: بقایا رقم",
+  empty: {
+    title: "ابھی کوئی حساب نہیں",
+    message: "آرڈر لکھیں، پھر وصولی، کام اور بقایا کا حساب یہاں نظر آئے گا۔",
+  },
+  noOrders: {
+    title: "یہاں کوئی آرڈر نہیں",
+    message: "کوئی اور دن یا لمبی مدت چنیں۔",
+    action: "حساب پر واپس جائیں",
+  },
+}

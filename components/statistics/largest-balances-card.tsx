@@ -1,0 +1,70 @@
+import { useNavigation } from "@react-navigation/native"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+import { useBalanceAgeFormatter } from "@/components/balances/use-balance-age-formatter"
+import { AppText } from "@/components/ui/app-text"
+import { Avatar } from "@/components/ui/avatar"
+import { Divider } from "@/components/ui/card"
+import { NoticeBanner } from "@/components/ui/notice"
+import { SummaryRow } from "@/components/ui/summary-row"
+import { TextButton } from "@/components/ui/text-button"
+import { Touchable } from "@/components/ui/touchable"
+import type { BalanceEntry } from "@/lib/statistics/balance-list"
+import { useFormatters } from "@/providers/formatters-provider"
+import { StatisticsCard } from "./statistics-card"
+
+type LargestBalancesCardProps = { entries: BalanceEntry[]; outstandingTotal: number }
+
+export function LargestBalancesCard({ entries, outstandingTotal }: LargestBalancesCardProps) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const { formatMoney } = useFormatters()
+  const formatBalanceAge = useBalanceAgeFormatter()
+  const title = t("statistics.largestBalances")
+
+  if (entries.length === 0) {
+    return (
+      <StatisticsCard title={title}>
+        <NoticeBanner
+          icon="checkmark-circle-outline"
+          tone="success"
+          message={t("dashboard.nothingOwed")}
+        />
+      </StatisticsCard>
+    )
+  }
+  return (
+    <StatisticsCard
+      title={title}
+      accessory={
+        <TextButton
+          label={t("statistics.seeAll")}
+          accessibilityLabel={t("statistics.seeAllBalances")}
+          onPress={() => navigation.navigate("Balances")}
+        />
+      }
+    >
+      <View>
+        {entries.map(({ customerId, customer, amount, dueDate }) => (
+          <Touchable
+            key={customerId}
+            onPress={() => navigation.navigate("CustomerDetail", { customerId })}
+          >
+            <SummaryRow
+              leading={<Avatar name={customer.name} tone="warning" />}
+              title={customer.name}
+              subtitle={formatBalanceAge(dueDate)}
+            >
+              <AppText weight="semibold">{formatMoney(amount)}</AppText>
+            </SummaryRow>
+            <Divider />
+          </Touchable>
+        ))}
+      </View>
+      <View accessible className="flex-row flex-wrap justify-between gap-x-3">
+        <AppText color="foreground-muted">{t("dashboard.outstanding")}</AppText>
+        <AppText weight="bold">{formatMoney(outstandingTotal)}</AppText>
+      </View>
+    </StatisticsCard>
+  )
+}
