@@ -9,4 +9,32 @@ export const settings = {
   receiptLayout: "Receipt layout",
   appGroup: "App",
   about: "About",
+  profile: {
+    receiptGroup: "Shown on the Dashboard and receipts",
+    ordersGroup: "Prices, messages and orders",
+    currency: "Currency symbol",
+    currencyHint: "Changes the symbol only. Amounts stay the same.",
+    callingCode: "Country calling code",
+    callingCodeHint: "Added to local numbers for WhatsApp. Pakistan is 92.",
+    nextOrderNumber: "Next order number",
+    nextOrderNumberHint: "Set this to carry on from your paper register.",
+    numberIssued: "{{orderNumber}} has already been used. Enter a higher number.",
+    confirmNumber: {
+      title: "Continue from {{orderNumber}}?",
+      message:
+        "Your next order will be {{orderNumber}}. Once you book it, you cannot go back to a lower number.",
+      action: "Change number",
+    },
+    save: "Save profile",
+    saved: "Profile saved",
+  },
+  appName: "Bakhiya",
+  version: "Version {{version}}",
+  noDataCollected: {
+    title: "Your records stay with you",
+    message:
+      "The developer collects no data. Your customers, measurements and payments are kept only on this device.",
+  },
+  licenses: "Font licences",
+  licensesIntroduction: "Bakhiya’s text and icons use these open-source fonts.",
 }
