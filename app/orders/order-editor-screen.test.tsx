@@ -94,6 +94,15 @@ it("stores a typed garment", async () => {
   ])
 })
 
+it("stores a typed quantity", async () => {
+  const { readDocument } = await fillNewOrder()
+
+  await enterText("Shalwar kameez quantity", "۴۰")
+  await pressButton("Save order")
+
+  expect((await readDocument()).orders[1].items).toMatchObject([{ quantity: 40 }])
+})
+
 it("requires an item", async () => {
   await fillNewOrder()
 
@@ -106,6 +115,7 @@ it("requires an item", async () => {
 it.each([
   ["Shalwar kameez unit price", "1.500", "Enter an amount like 1500 or 1500.50"],
   ["Shalwar kameez unit price", "100,000,000", "Enter an amount up to 99,999,999"],
+  ["Shalwar kameez quantity", "100", "Enter a quantity from 1 to 99"],
   ["Advance", "1501", "Amount exceeds balance"],
 ])("refuses %s %j and keeps the text", async (label, text, expectedMessage) => {
   await fillNewOrder()

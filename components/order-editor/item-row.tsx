@@ -21,15 +21,19 @@ type ItemRowProps = {
 export function ItemRow({ index, garment, onRemove }: ItemRowProps) {
   const { t } = useTranslation()
   const currency = useShopStore((state) => state.document.profile.currency)
-  const { field: quantityField } = useController<OrderFormValues, `items.${number}.quantity`>({
+  const { field: quantityField, fieldState: quantityState } = useController<
+    OrderFormValues,
+    `items.${number}.quantity`
+  >({
     name: `items.${index}.quantity`,
   })
-  const { field: priceField, fieldState } = useController<
+  const { field: priceField, fieldState: priceState } = useController<
     OrderFormValues,
     `items.${number}.unitPrice`
   >({ name: `items.${index}.unitPrice` })
   const { ref: priceRef, value: priceText, onChange: onPriceChange } = priceField
-  const error = useErrorMessage(fieldState.error)
+  const { ref: quantityRef, value: quantityText, onChange: onQuantityChange } = quantityField
+  const error = useErrorMessage(quantityState.error ?? priceState.error)
   const { fontScale } = useWindowDimensions()
   const isPriceNarrow = (currency.length + priceText.length) * fontScale <= NARROW_PRICE_LENGTH
 
@@ -42,15 +46,16 @@ export function ItemRow({ index, garment, onRemove }: ItemRowProps) {
         <View className="flex-row gap-2">
           <QuantityStepper
             garment={garment}
-            quantity={quantityField.value}
-            onChange={quantityField.onChange}
+            inputRef={quantityRef}
+            text={quantityText}
+            onChangeText={onQuantityChange}
             onRemove={onRemove}
           />
           <TextField
             ref={priceRef}
             label={t("orderEditor.unitPrice", { garment })}
             isLabelHidden
-            isInvalid={error !== undefined}
+            isInvalid={priceState.invalid}
             prefix={currency}
             align="end"
             keyboardType="decimal-pad"

@@ -38,7 +38,7 @@ export function ItemsSection() {
 
   function addItem({ garment, lastPrice }: GarmentSuggestion) {
     append(
-      { id: system.createId(), garment, quantity: 1, unitPrice: String(lastPrice ?? "") },
+      { id: system.createId(), garment, quantity: "1", unitPrice: String(lastPrice ?? "") },
       { shouldFocus: lastPrice === undefined, focusName: `items.${items.length}.unitPrice` },
     )
   }

@@ -4,7 +4,7 @@ import { View } from "react-native"
 import { AppText } from "@/components/ui/app-text"
 import { Button } from "@/components/ui/button"
 import { calculatePaid, calculateTotal, subtractAmounts } from "@/lib/money"
-import type { OrderFormValues } from "@/lib/orders/order-form"
+import { parseQuantity, type OrderFormValues } from "@/lib/orders/order-form"
 import { parseAmount } from "@/lib/parse-amount"
 import { selectOrderPayments } from "@/lib/selectors"
 import { useFormatters } from "@/providers/formatters-provider"
@@ -23,7 +23,10 @@ export function OrderEditorFooter({ orderId, onSave }: OrderEditorFooterProps) {
   )
 
   const total = calculateTotal(
-    items.map(({ quantity, unitPrice }) => ({ quantity, unitPrice: parseAmount(unitPrice) ?? 0 })),
+    items.map(({ quantity, unitPrice }) => ({
+      quantity: parseQuantity(quantity) ?? 0,
+      unitPrice: parseAmount(unitPrice) ?? 0,
+    })),
   )
   const balance = Math.max(0, subtractAmounts(total, parseAmount(advanceText) ?? storedPaidAmount))
 

@@ -1,9 +1,13 @@
+import type { Ref } from "react"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
-import { AppText } from "@/components/ui/app-text"
+import { useWindowDimensions, View, type TextInput } from "react-native"
+import { AppTextInput } from "@/components/ui/app-text-input"
 import { Icon, type IconName } from "@/components/ui/icon"
 import { Touchable } from "@/components/ui/touchable"
+import { parseQuantity } from "@/lib/orders/order-form"
 import { MAX_QUANTITY } from "@/lib/schema"
+
+const INPUT_WIDTH = 26
 
 type StepButtonProps = { icon: IconName; label: string; isDisabled?: boolean; onPress: () => void }
 
@@ -12,9 +16,9 @@ function StepButton({ icon, label, isDisabled, onPress }: StepButtonProps) {
     <Touchable
       aria-label={label}
       disabled={isDisabled}
-      hitSlop={6}
+      hitSlop={8}
       onPress={onPress}
-      className="h-12 w-8 items-center justify-center"
+      className="h-12 w-7 items-center justify-center"
     >
       <Icon name={icon} size={18} color={isDisabled ? "input-border" : "foreground"} />
     </Touchable>
@@ -23,20 +27,29 @@ function StepButton({ icon, label, isDisabled, onPress }: StepButtonProps) {
 
 type QuantityStepperProps = {
   garment: string
-  quantity: number
-  onChange: (quantity: number) => void
+  text: string
+  inputRef: Ref<TextInput>
+  onChangeText: (text: string) => void
   onRemove: () => void
 }
 
-export function QuantityStepper({ garment, quantity, onChange, onRemove }: QuantityStepperProps) {
+export function QuantityStepper({
+  garment,
+  text,
+  inputRef,
+  onChangeText,
+  onRemove,
+}: QuantityStepperProps) {
   const { t } = useTranslation()
+  const { fontScale } = useWindowDimensions()
+  const quantity = parseQuantity(text) ?? 0
   return (
     <View className="flex-row items-center rounded-input bg-surface-muted">
       {quantity > 1 ? (
         <StepButton
           icon="remove"
           label={t("orderEditor.decreaseQuantity", { garment })}
-          onPress={() => onChange(quantity - 1)}
+          onPress={() => onChangeText(String(quantity - 1))}
         />
       ) : (
         <StepButton
@@ -45,14 +58,23 @@ export function QuantityStepper({ garment, quantity, onChange, onRemove }: Quant
           onPress={onRemove}
         />
       )}
-      <AppText aria-live="polite" weight="semibold" align="center" className="min-w-5">
-        {quantity}
-      </AppText>
+      <View className="flex-row self-stretch" style={{ width: INPUT_WIDTH * fontScale }}>
+        <AppTextInput
+          ref={inputRef}
+          aria-label={t("orderEditor.quantity", { garment })}
+          weight="semibold"
+          align="center"
+          keyboardType="number-pad"
+          selectTextOnFocus
+          value={text}
+          onChangeText={onChangeText}
+        />
+      </View>
       <StepButton
         icon="add"
         label={t("orderEditor.increaseQuantity", { garment })}
         isDisabled={quantity === MAX_QUANTITY}
-        onPress={() => onChange(quantity + 1)}
+        onPress={() => onChangeText(String(quantity + 1))}
       />
     </View>
   )

@@ -16,7 +16,7 @@ export type AppTextInputProps = Omit<TextInputProps, "style" | "className"> & {
   ref?: Ref<TextInput>
   variant?: TextVariant
   weight?: TextWeight
-  align?: "start" | "end"
+  align?: "start" | "center" | "end"
 }
 
 /** A borderless text input in the app's fonts. It fills the row that contains it. */
@@ -54,7 +54,7 @@ export function AppTextInput({
         color: colors.foreground,
         fontFamily,
         fontSize,
-        textAlign: physicalSides[align],
+        textAlign: align === "center" ? align : physicalSides[align],
         ...(isNumeric && NUMERIC_DIRECTION_STYLE),
       }}
       {...inputProps}

@@ -5,6 +5,7 @@ import {
   createAmountInputSchema,
   createOptionalTextInputSchema,
 } from "../input-schemas"
+import { parseAmount } from "../parse-amount"
 import {
   measurementSetSchema,
   orderItemSchema,
@@ -19,11 +20,29 @@ const SUGGESTED_DUE_DAY_OFFSETS = [3, DEFAULT_DUE_DAY_OFFSET, 10, 14]
 
 const priceInputSchema = createAmountInputSchema(orderItemSchema.entries.unitPrice)
 
+/** Returns the quantity that `text` spells, or null if it is not a whole number from 1 to 99. */
+export function parseQuantity(text: string): number | null {
+  const quantity = parseAmount(text)
+  return v.is(orderItemSchema.entries.quantity, quantity) ? quantity : null
+}
+
+const quantityInputSchema = v.pipe(
+  v.string(),
+  v.transform(parseQuantity),
+  v.number("quantityInvalid"),
+)
+
 export const orderFormSchema = v.object({
   customerId: v.pipe(v.string(), v.nonEmpty("customerRequired")),
   measurementSnapshot: v.nullable(measurementSetSchema),
   items: v.pipe(
-    v.array(v.object({ ...orderItemSchema.entries, unitPrice: priceInputSchema })),
+    v.array(
+      v.object({
+        ...orderItemSchema.entries,
+        quantity: quantityInputSchema,
+        unitPrice: priceInputSchema,
+      }),
+    ),
     v.nonEmpty("itemsRequired"),
   ),
   dueDate: orderSchema.entries.dueDate,
@@ -63,7 +82,12 @@ export function createOrderFormValues(
   const values: OrderFormValues = {
     customerId,
     measurementSnapshot: latestSet ?? null,
-    items: sourceOrder?.items.map((item) => ({ ...item, unitPrice: String(item.unitPrice) })) ?? [],
+    items:
+      sourceOrder?.items.map((item) => ({
+        ...item,
+        quantity: String(item.quantity),
+        unitPrice: String(item.unitPrice),
+      })) ?? [],
     dueDate: addCalendarDays(today, DEFAULT_DUE_DAY_OFFSET),
     advanceAmount: "",
     advanceMethod: "cash",

@@ -13,6 +13,7 @@ export const orderEditor = {
   addGarmentNamed: "Add {{garment}}",
   searchGarments: "Search or type a garment",
   unitPrice: "{{garment}} unit price",
+  quantity: "{{garment}} quantity",
   increaseQuantity: "One more {{garment}}",
   decreaseQuantity: "One less {{garment}}",
   removeItem: "Remove {{garment}}",

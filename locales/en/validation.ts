@@ -16,6 +16,7 @@ export const validation = {
   phoneInvalid: "Enter one phone number of 7 to 15 digits",
   callingCodeInvalid: "Enter a country calling code, such as 92",
   orderNumberInvalid: "Enter a whole number from 1 to 999,999",
+  quantityInvalid: "Enter a quantity from 1 to 99",
   amountRequired: "Enter an amount",
   amountInvalid: "Enter an amount like 1500 or 1500.50",
   amountNotPositive: "Enter an amount above 0",

@@ -13,6 +13,7 @@ export const orderEditor = {
   addGarmentNamed: "شامل کریں: {{garment}}",
   searchGarments: "کپڑے کا نام لکھیں",
   unitPrice: "{{garment}} کا ریٹ",
+  quantity: "{{garment}} کی تعداد",
   increaseQuantity: "{{garment}} کی تعداد بڑھائیں",
   decreaseQuantity: "{{garment}} کی تعداد کم کریں",
   removeItem: "{{garment}} ہٹائیں",

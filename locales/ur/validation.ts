@@ -16,6 +16,7 @@ export const validation = {
   phoneInvalid: "ایک فون نمبر لکھیں جس میں 7 سے 15 ہندسے ہوں",
   callingCodeInvalid: "ملک کا کوڈ لکھیں، جیسے 92",
   orderNumberInvalid: "1 سے 999,999 تک کوئی پورا نمبر لکھیں",
+  quantityInvalid: "1 سے 99 تک تعداد لکھیں",
   amountRequired: "رقم لکھیں",
   amountInvalid: "رقم اس طرح لکھیں: 1500 یا 1500.50",
   amountNotPositive: "صفر سے زیادہ رقم لکھیں",
