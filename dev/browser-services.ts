@@ -1,4 +1,6 @@
 import "./browser.css"
+// view-shot imports this on demand, which the dev server cannot serve from outside dev/.
+import "html2canvas-pro"
 import { TextInput } from "react-native"
 import * as v from "valibot"
 import { isRtlLanguage } from "@/lib/bidi"

@@ -1,8 +1,12 @@
 import { createBuiltInTemplates } from "./measurements/built-in-templates"
 import type { MutationContext } from "./mutation"
-import { DOCUMENT_VERSION, type Language, type ShopDocument } from "./schema"
+import { DOCUMENT_VERSION, type Entitlement, type Language, type ShopDocument } from "./schema"
 
-const NEVER_CHECKED_AT = new Date(0).toISOString()
+export const UNCHECKED_ENTITLEMENT: Entitlement = {
+  active: false,
+  plan: null,
+  checkedAt: new Date(0).toISOString(),
+}
 
 /** Returns the document of a fresh install, at the first onboarding step. */
 export function createEmptyDocument(
@@ -28,6 +32,6 @@ export function createEmptyDocument(
       showMeasurementsOnSlip: true,
       footer: "",
     },
-    entitlement: { active: false, plan: null, checkedAt: NEVER_CHECKED_AT },
+    entitlement: UNCHECKED_ENTITLEMENT,
   }
 }

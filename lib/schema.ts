@@ -29,6 +29,13 @@ export const PAYMENT_METHODS = ["cash", "bank", "card", "other"] as const
 export const MEASUREMENT_UNITS = ["in", "cm"] as const
 export const PAPER_WIDTHS_MM = [58, 80] as const
 export const PLANS = ["monthly", "yearly"] as const
+export const COLLECTION_NAMES = [
+  "customers",
+  "templates",
+  "measurementSets",
+  "orders",
+  "payments",
+] as const
 
 // Field schemas. Each message is a key of the `validation` translations.
 
@@ -195,6 +202,7 @@ export const shopDocumentSchema = v.object({
   lastExportedAt: v.optional(dateTimeSchema),
 })
 
+export type CollectionName = (typeof COLLECTION_NAMES)[number]
 export type Language = (typeof LANGUAGES)[number]
 export type OrderStatus = (typeof ORDER_STATUSES)[number]
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number]

@@ -1,8 +1,10 @@
 import * as v from "valibot"
 import {
+  COLLECTION_NAMES,
   profileSchema,
   shopDocumentSchema,
   type BusinessProfile,
+  type CollectionName,
   type ShopDocument,
 } from "@/lib/schema"
 import { updateChunks, type Chunk, type StoredRecord } from "./chunks"
@@ -15,16 +17,6 @@ const HEAD_KEY = "bakhiya:head"
 const BLOB_KEY_PREFIX = "bakhiya:blob:"
 // Bounds the JSON text held in memory during a load.
 const READ_BATCH_SIZE = 16
-
-const COLLECTION_NAMES = [
-  "customers",
-  "templates",
-  "measurementSets",
-  "orders",
-  "payments",
-] as const
-
-type CollectionName = (typeof COLLECTION_NAMES)[number]
 
 /** The document, with blob IDs in place of the profile and of each collection. */
 const rootSchema = v.object({
