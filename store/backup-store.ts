@@ -2,7 +2,11 @@ import { createStore, type StoreApi } from "zustand/vanilla"
 import { waitForMilliseconds } from "@/lib/async"
 import { createBackupFileName, MAX_BACKUP_BYTES, serializeBackup } from "@/lib/backup/backup-file"
 import { mergeBackup, mergeSnapshot } from "@/lib/backup/merge-device-state"
-import { parseFileWithProgress, type DocumentFileKind } from "@/lib/backup/parse-backup"
+import {
+  parseFileWithProgress,
+  type DocumentFileKind,
+  type FileDefect,
+} from "@/lib/backup/parse-backup"
 import type { RecoveryFile, Snapshot } from "@/lib/backup/recovery-file-names"
 import type { ShopDocument } from "@/lib/schema"
 import { replaceShop, type BackupServices } from "./shop-replacement"
@@ -12,16 +16,12 @@ import type { SnapshotStore } from "./snapshot-store"
 // Stored, so that the review survives the restart that a restored language can need.
 const ORDER_NUMBER_REVIEW_KEY = "bakhiya:order-number-review"
 
-export type BackupFailureReason =
-  | "cancelled"
-  | "too_large"
-  | "not_recognized"
-  | "read_failed"
-  | "snapshot_damaged"
-  | "save_failed"
-  | "share_failed"
+type FailureReason =
+  "cancelled" | "too_large" | "read_failed" | "snapshot_damaged" | "save_failed" | "share_failed"
 
-type BackupFailure = { ok: false; reason: BackupFailureReason }
+export type BackupFailure =
+  { ok: false; reason: FailureReason } | { ok: false; reason: "not_recognized"; defect: FileDefect }
+
 type BackupResult = { ok: true } | BackupFailure
 type ReadResult = { ok: true; document: ShopDocument } | BackupFailure
 
@@ -49,7 +49,7 @@ export type BackupState = {
 
 export type BackupStore = StoreApi<BackupState>
 
-function createFailure(reason: BackupFailureReason): BackupFailure {
+function createFailure(reason: FailureReason): BackupFailure {
   return { ok: false, reason }
 }
 
@@ -69,7 +69,7 @@ export function createBackupStore(
   return createStore<BackupState>()((set) => {
     /** Cancels `task` if another is running, as after a double tap. An error becomes `errorReason`. */
     async function runExclusiveTask<Result>(
-      errorReason: BackupFailureReason,
+      errorReason: FailureReason,
       task: () => Promise<Result>,
     ): Promise<Result | BackupFailure> {
       if (isTaskRunning) return createFailure("cancelled")
@@ -128,8 +128,8 @@ export function createBackupStore(
       if (!file) return createFailure("cancelled")
       try {
         if (file.sizeBytes > MAX_BACKUP_BYTES) return createFailure("too_large")
-        const document = await readDocument("backup", file.readText)
-        return document ? { ok: true, document } : createFailure("not_recognized")
+        const result = await readDocument("backup", file.readText)
+        return result.ok ? result : { ...result, reason: "not_recognized" }
       } finally {
         file.deleteCopy()
       }
@@ -137,8 +137,8 @@ export function createBackupStore(
 
     async function restoreSnapshot(snapshot: Snapshot): Promise<BackupResult> {
       const readText = () => files.recoveryDirectory.readFile(snapshot.fileName)
-      const document = await readDocument("snapshot", readText).catch(() => null)
-      if (document) return saveShop((current) => mergeSnapshot(current, document))
+      const result = await readDocument("snapshot", readText).catch(() => null)
+      if (result?.ok) return saveShop((current) => mergeSnapshot(current, result.document))
 
       snapshotStore.getState().hideSnapshot(snapshot)
       return createFailure("snapshot_damaged")

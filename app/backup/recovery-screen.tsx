@@ -1,5 +1,6 @@
 import { useEffect, useState } from "react"
 import { useTranslation } from "react-i18next"
+import { View } from "react-native"
 import { MENDED_BOOK_ILLUSTRATION } from "@/components/backup/backup-illustrations"
 import { SnapshotGroup } from "@/components/backup/snapshot-group"
 import { useBackupImport } from "@/components/backup/use-backup-import"
@@ -24,7 +25,7 @@ function NewShopRow() {
 
   async function saveNewShop(): Promise<void> {
     const result = await startNewShop()
-    if (!result.ok) await showFailure(result.reason, saveNewShop)
+    if (!result.ok) await showFailure(result, saveNewShop)
   }
 
   async function confirmNewShop() {
@@ -72,23 +73,23 @@ export function RecoveryScreen() {
 
   return (
     <Screen>
-      <ScrollBody
-        width="form"
-        footer={
-          <Button
-            label={t("common.tryAgain")}
-            icon="refresh"
-            isBusy={isLoading}
-            onPress={retryLoad}
-          />
-        }
-      >
-        <EmptyState
-          isCompact={snapshots.length > 0}
-          illustration={MENDED_BOOK_ILLUSTRATION}
-          title={t("backup.recovery.title")}
-          message={t("backup.recovery.message")}
-        />
+      <ScrollBody width="form">
+        {/* Keeps EmptyState from growing, which would push the options under the toast. */}
+        <View className="-mb-4">
+          <EmptyState
+            isCompact={snapshots.length > 0}
+            illustration={MENDED_BOOK_ILLUSTRATION}
+            title={t("backup.recovery.title")}
+            message={t("backup.recovery.message")}
+          >
+            <Button
+              label={t("common.tryAgain")}
+              icon="refresh"
+              isBusy={isLoading}
+              onPress={retryLoad}
+            />
+          </EmptyState>
+        </View>
         <SnapshotGroup
           title={t("backup.recovery.snapshots")}
           snapshots={snapshots}

@@ -39,7 +39,7 @@ it("lists a snapshot with its date and record counts", async () => {
   await openSnapshots(seedOlderShop)
 
   expect(screen.getByRole("button", { name: /Fri 8 Jan, 6:40 PM/ })).toHaveTextContent(
-    /1 customer, 4 orders, 0 payments/,
+    /1 customer · 4 orders/,
   )
 })
 

@@ -18,7 +18,7 @@ export function SnapshotOffer() {
   if (!snapshot) return null
 
   return (
-    <Card className="gap-3 p-4">
+    <Card className="mb-3 gap-3 p-4">
       <View className="flex-row gap-3">
         <IconCircle icon="time-outline" tone="success" />
         <View className="flex-1">

@@ -79,7 +79,7 @@ export function StorageDumpGroup() {
 
   async function shareFile(file: RecoveryFile): Promise<void> {
     const result = await shareStorageDump(file)
-    if (!result.ok) await showFailure(result.reason, () => shareFile(file))
+    if (!result.ok) await showFailure(result, () => shareFile(file))
   }
 
   if (storageDumps.length === 0) return null

@@ -14,7 +14,7 @@ export function useBackupExport(): () => Promise<void> {
 
   return async function exportBackup(): Promise<void> {
     const result = await shareBackup()
-    if (!result.ok) return showFailure(result.reason, exportBackup)
+    if (!result.ok) return showFailure(result, exportBackup)
 
     // The share sheet does not report a cancellation, so only the user knows the outcome.
     const isSaved = await showDialog({

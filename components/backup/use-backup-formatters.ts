@@ -5,23 +5,22 @@ import { toCalendarDate } from "@/lib/dates"
 import { formatAmount } from "@/lib/money"
 import { useFormatters } from "@/providers/formatters-provider"
 
-const SUMMARIZED_COLLECTIONS = ["customers", "orders", "payments"] as const
-const NO_BREAK_SPACE = "\u00A0"
-
 type BackupFormatters = {
   /** Returns text such as "Today, 6:40 PM". */
   formatDateTime: (instant: Date) => string
-  /** Returns text such as "59 customers, 175 orders, 240 payments". */
+  /** Returns text such as "59 customers · 175 orders". */
   formatRecordCounts: (counts: RecordCounts) => string
 }
 
 export function useBackupFormatters(): BackupFormatters {
   const { t } = useTranslation()
-  const { formatRelativeDate, joinList } = useFormatters()
+  const { formatRelativeDate, joinList, joinParts } = useFormatters()
 
-  function formatRecordCount(name: (typeof SUMMARIZED_COLLECTIONS)[number], count: number): string {
-    const text = t(`backup.counts.${name}`, { count, total: formatAmount(count) })
-    return text.replace(" ", NO_BREAK_SPACE)
+  function formatRecordCounts({ customers, orders }: RecordCounts): string {
+    return joinParts([
+      t("backup.counts.customers", { count: customers, total: formatAmount(customers) }),
+      t("backup.counts.orders", { count: orders, total: formatAmount(orders) }),
+    ])
   }
 
   return {
@@ -30,7 +29,6 @@ export function useBackupFormatters(): BackupFormatters {
         formatRelativeDate(toCalendarDate(instant), "weekdayShort"),
         format(instant, "h:mm a"),
       ]),
-    formatRecordCounts: (counts) =>
-      joinList(SUMMARIZED_COLLECTIONS.map((name) => formatRecordCount(name, counts[name]))),
+    formatRecordCounts,
   }
 }

@@ -21,12 +21,12 @@ export function useBackupImport(): () => Promise<void> {
 
   async function saveBackup(backup: ShopDocument): Promise<void> {
     const result = await importBackup(backup)
-    if (!result.ok) await showFailure(result.reason, () => saveBackup(backup))
+    if (!result.ok) await showFailure(result, () => saveBackup(backup))
   }
 
   return async function startImport(): Promise<void> {
     const result = await pickBackup()
-    if (!result.ok) return showFailure(result.reason, startImport)
+    if (!result.ok) return showFailure(result, startImport)
 
     const isConfirmed = await confirmReplacement({
       action: "import",

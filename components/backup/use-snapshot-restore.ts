@@ -17,7 +17,7 @@ export function useSnapshotRestore(): SnapshotRestore {
 
   async function restoreImmediately(snapshot: Snapshot): Promise<void> {
     const result = await restoreSnapshot(snapshot)
-    if (!result.ok) await showFailure(result.reason, () => restoreImmediately(snapshot))
+    if (!result.ok) await showFailure(result, () => restoreImmediately(snapshot))
   }
 
   async function restoreAfterConfirmation(snapshot: Snapshot): Promise<void> {

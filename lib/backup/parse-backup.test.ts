@@ -136,9 +136,17 @@ describe("parseFileWithProgress", () => {
     expect(fractions).toEqual([0.25, 0.5, 0.75, 1])
   })
 
-  it("refuses a file with an invalid record in its last batch", async () => {
-    const text = editBackup({ orders: buildOrders(500), payments: [buildPayment({ amount: 0 })] })
-
-    expect(await parseFileWithProgress("backup", text, jest.fn())).toBeNull()
+  it.each([
+    [{ cause: "malformed_json" }, backupText.slice(0, -20)],
+    [{ cause: "foreign_format" }, '{"version":7,"contacts":[]}'],
+    [{ cause: "newer_version" }, editBackup({ version: 2 })],
+    [{ cause: "broken_invariant" }, editBackup({ customers: [] })],
+    [{ cause: "invalid_field", fieldPath: "orderCounter" }, editBackup({ orderCounter: -1 })],
+    [
+      { cause: "invalid_field", fieldPath: "orders.500.dueDate" },
+      editBackup({ orders: [...buildOrders(500), buildOrder({ dueDate: "09/01/2027" })] }),
+    ],
+  ])("reports the defect %j", async (defect, text) => {
+    expect(await parseFileWithProgress("backup", text, jest.fn())).toEqual({ ok: false, defect })
   })
 })

@@ -1,7 +1,7 @@
 import { subHours } from "date-fns"
 import { groupByKey } from "../collections"
 import { toCalendarDate } from "../dates"
-import type { ShopDocument } from "../schema"
+import { COLLECTION_NAMES, type ShopDocument } from "../schema"
 import { hasRecordChange } from "./record-changes"
 import { COUNTED_COLLECTIONS } from "./record-counts"
 import type { Snapshot } from "./recovery-file-names"
@@ -10,13 +10,7 @@ const SNAPSHOT_INTERVAL_HOURS = 1
 const SNAPSHOT_DAY_COUNT = 3
 
 // The entitlement is absent, because each check of the subscription replaces it.
-const USER_EDITED_FIELDS = [
-  ...COUNTED_COLLECTIONS,
-  "templates",
-  "profile",
-  "receiptLayout",
-  "printer",
-] as const
+const USER_EDITED_FIELDS = [...COLLECTION_NAMES, "profile", "receiptLayout", "printer"] as const
 
 type SnapshotHistory = {
   /** Newest first. */

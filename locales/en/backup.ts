@@ -19,8 +19,6 @@ export const backup = {
     customers_other: "{{total}} customers",
     orders_one: "{{total}} order",
     orders_other: "{{total}} orders",
-    payments_one: "{{total}} payment",
-    payments_other: "{{total}} payments",
   },
   reminder: {
     neverExported: "Your records have no backup yet",
@@ -41,7 +39,7 @@ export const backup = {
     restoreColumn: "Snapshot",
     currentColumn: "This phone",
     withRecords:
-      "It replaces everything in {{shopName}}. Today’s records are kept as a snapshot, so you can go back.",
+      "It replaces everything in {{shopName}}. Your current records are kept as a snapshot, so you can go back.",
     withoutRecords: "It replaces the shop details and settings on this phone.",
     firstLaunch: "Your shop opens with these records.",
     unreadable:
@@ -62,8 +60,12 @@ export const backup = {
     },
     not_recognized: {
       title: "Backup file not recognised",
-      message:
-        "It is damaged, from a newer Bakhiya, or not a backup. Look for a file named bakhiya-backup. Nothing was changed.",
+      malformed_json: "The file is incomplete, or it is not a backup. Nothing was changed.",
+      foreign_format: "This file is not from Bakhiya. Look for one named bakhiya-backup.",
+      newer_version: "It is from a newer Bakhiya. Update the app, then import it again.",
+      invalid_field: "A value in it is missing or wrong ({{fieldPath}}). Nothing was changed.",
+      broken_invariant:
+        "Its records contradict each other, such as a repeated order number or an order with no customer. Nothing was changed.",
     },
     read_failed: {
       title: "Could not open the file",
@@ -92,14 +94,14 @@ export const backup = {
   },
   snapshots: {
     title: "Snapshots",
-    introduction:
-      "Copies that Bakhiya makes by itself. They are deleted with the app, so export a backup too.",
+    introduction: "These automatic copies are deleted with the app, so export a backup too.",
     rotating: "Latest three days",
     retained: "Kept until you delete them",
     storageDumps: "Records that could not be opened",
     storageDumpDescription: "For a technician to repair",
     emptyTitle: "No snapshots yet",
-    emptyMessage: "Once you have a customer, Bakhiya keeps a copy here when you leave the app.",
+    emptyMessage:
+      "Once you have a customer, Bakhiya keeps a copy of your shop here when you leave the app.",
     fileError: "Snapshots could not be updated. Free some space on this phone.",
     share: "Share the file",
     delete: "Delete",
@@ -111,7 +113,7 @@ export const backup = {
   recovery: {
     toast: "Could not read your saved records",
     title: "Your records did not open",
-    message: "Nothing has been deleted. Try again, or bring your shop back from a copy.",
+    message: "Nothing was changed. Try again, or bring your shop back from a copy.",
     snapshots: "Restore a snapshot",
     otherOptions: "Other options",
     startNewShop: "Start a new shop",

@@ -18,8 +18,6 @@ export const backup = {
     customers_other: "{{total}} گاہک",
     orders_one: "{{total}} آرڈر",
     orders_other: "{{total}} آرڈر",
-    payments_one: "{{total}} ادائیگی",
-    payments_other: "{{total}} ادائیگیاں",
   },
   reminder: {
     neverExported: "آپ کے ریکارڈ کا ابھی کوئی بیک اپ نہیں",
@@ -60,8 +58,12 @@ export const backup = {
     },
     not_recognized: {
       title: "یہ بیک اپ فائل درست نہیں",
-      message:
-        "یہ خراب ہے، بخیہ کے نئے ورژن کی ہے، یا بیک اپ نہیں ہے۔ bakhiya-backup نام کی فائل ڈھونڈیں۔ کچھ نہیں بدلا۔",
+      malformed_json: "فائل ادھوری ہے، یا یہ بیک اپ نہیں ہے۔ کچھ نہیں بدلا۔",
+      foreign_format: "یہ فائل بخیہ کی نہیں۔ bakhiya-backup نام کی فائل ڈھونڈیں۔",
+      newer_version: "یہ بخیہ کے نئے ورژن کی فائل ہے۔ ایپ اپ ڈیٹ کر کے دوبارہ بحال کریں۔",
+      invalid_field: "اس میں ایک اندراج غائب یا غلط ہے ({{fieldPath}})۔ کچھ نہیں بدلا۔",
+      broken_invariant:
+        "اس کا ریکارڈ آپس میں نہیں ملتا، جیسے ایک نمبر کے دو آرڈر یا گاہک کے بغیر آرڈر۔ کچھ نہیں بدلا۔",
     },
     read_failed: {
       title: "فائل نہیں کھل سکی",
@@ -109,7 +111,7 @@ export const backup = {
   recovery: {
     toast: "محفوظ ریکارڈ پڑھا نہیں جا سکا",
     title: "آپ کا ریکارڈ نہیں کھلا",
-    message: "کچھ حذف نہیں ہوا۔ دوبارہ کوشش کریں، یا کسی کاپی سے دکان واپس لائیں۔",
+    message: "کچھ نہیں بدلا۔ دوبارہ کوشش کریں، یا کسی کاپی سے دکان واپس لائیں۔",
     snapshots: "خودکار کاپی بحال کریں",
     otherOptions: "دوسرے طریقے",
     startNewShop: "نئی دکان شروع کریں",
