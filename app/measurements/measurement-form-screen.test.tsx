@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native"
+import { TextInput } from "react-native"
 import { buildCustomer, buildDocument, buildMeasurementSet } from "@/test/factories"
 import { buildTemplate } from "@/test/measurement-factories"
 import {
@@ -22,15 +23,22 @@ async function openForm(buttonName, overrides) {
 }
 
 describe("a new set", () => {
-  it("applies a fraction key to the field that Next moved to", async () => {
+  it("applies a fraction key to the focused field", async () => {
     await openForm("Take measurements")
     await enterText("Shoulder", "18")
-    await enterText("Kameez length", "40")
 
-    await pressButton("Next")
     await pressButton("½")
 
     expect(screen.getByLabelText("Shoulder")).toHaveDisplayValue("18½")
+  })
+
+  it("focuses the following field on Next", async () => {
+    await openForm("Take measurements")
+
+    await pressButton("Next")
+
+    const focusedInput = jest.mocked(TextInput.prototype.focus).mock.contexts.at(-1)
+    expect(focusedInput.props["aria-label"]).toBe("Shoulder")
   })
 
   it("shows the previous value beside a blank field", async () => {
@@ -64,6 +72,15 @@ describe("a new set", () => {
     await pressButton("Save")
 
     expect(screen.getByText("Enter at least one measurement")).toBeOnTheScreen()
+  })
+
+  it("stops asking for a value once any field has one", async () => {
+    await openForm("Take measurements")
+    await pressButton("Save")
+
+    await enterText("Chest", "40")
+
+    expect(screen.queryByText("Enter at least one measurement")).not.toBeOnTheScreen()
   })
 
   it("is saved once after a double tap", async () => {

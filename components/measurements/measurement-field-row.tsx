@@ -34,11 +34,13 @@ export const MeasurementFieldRow = memo(function MeasurementFieldRow({
   const { fontScale } = useWindowDimensions()
   const label = useFormatters().translateTerm(draftField.label)
   const name = `drafts.${draftIndex}.fields.${fieldIndex}.text` as const
-  const { field, fieldState } = useController<MeasurementFormValues, typeof name>({ name })
+  const { field, fieldState } = useController<MeasurementFormValues, typeof name>({
+    name,
+    // The first field holds the error of a draft with no value, which a value in any field clears.
+    rules: { deps: `drafts.${draftIndex}.fields.0.text` },
+  })
   const { ref, value, onChange, onBlur } = field
   const error = useErrorMessage(fieldState.error)
-  // Android can apply `selectTextOnFocus` again on a later layout, so typed text never has it.
-  const isPrefilled = value !== "" && (value === previousText || value === draftField.text)
 
   return (
     <View className="gap-1 py-1.5">
@@ -64,7 +66,8 @@ export const MeasurementFieldRow = memo(function MeasurementFieldRow({
             weight="semibold"
             keyboardType="decimal-pad"
             autoFocus={isActive}
-            selectTextOnFocus={isPrefilled}
+            // Off once focused, or Android selects the typed digits on its next layout.
+            selectTextOnFocus={!isActive}
             submitBehavior="submit"
             onChangeText={onChange}
             onFocus={() => onFocus(fieldIndex)}

@@ -6,6 +6,7 @@ import { Keyboard } from "react-native"
 import { Button } from "@/components/ui/button"
 import { ListCard } from "@/components/ui/card"
 import { Field } from "@/components/ui/field"
+import { NoticeBanner } from "@/components/ui/notice"
 import { ContentColumn, FormBody } from "@/components/ui/screen"
 import { TitleBar } from "@/components/ui/title-bar"
 import { useUnsavedChangesGuard } from "@/components/ui/use-unsaved-changes-guard"
@@ -21,6 +22,7 @@ import {
 } from "@/lib/measurements/measurement-form"
 import type { Customer, MeasurementSet } from "@/lib/schema"
 import { selectCustomerMeasurementSets } from "@/lib/selectors"
+import { useFormatters } from "@/providers/formatters-provider"
 import { useShopStore } from "@/providers/shop-provider"
 import { DeleteSetButton } from "./delete-set-button"
 import { FractionToolbar } from "./fraction-toolbar"
@@ -31,8 +33,6 @@ import { TemplateChips } from "./template-chips"
 import { useSaveDrafts } from "./use-save-drafts"
 import { useSetFormatters } from "./use-set-formatters"
 
-const AS_USER_INPUT = { shouldDirty: true, shouldValidate: true }
-
 type MeasurementFormProps = {
   customer: Customer
   /** The set being corrected. Without one, the form takes new measurements. */
@@ -42,6 +42,7 @@ type MeasurementFormProps = {
 
 export function MeasurementForm({ customer, correctedSet, initialDrafts }: MeasurementFormProps) {
   const { t } = useTranslation()
+  const { translateTerm } = useFormatters()
   const { describeSet } = useSetFormatters()
   const sets = useShopStore((state) => selectCustomerMeasurementSets(state.document, customer.id))
   const form = useForm({
@@ -54,6 +55,8 @@ export function MeasurementForm({ customer, correctedSet, initialDrafts }: Measu
   const [draftIndex, setDraftIndex] = useState(0)
   // The field that the toolbar's keys apply to. Null hides the toolbar.
   const [activeFieldIndex, setActiveFieldIndex] = useState(correctedSet ? null : 0)
+  // True if Save switched to this draft. A notice names it, because its chip may be out of view.
+  const [isDraftRejected, setIsDraftRejected] = useState(false)
   const [isChoosingDrafts, setIsChoosingDrafts] = useState(false)
 
   const draft = initialDrafts[draftIndex]
@@ -61,16 +64,16 @@ export function MeasurementForm({ customer, correctedSet, initialDrafts }: Measu
   const previous = findPreviousEntries(draft, sets)
   const lastFieldIndex = draft.fields.length - 1
 
-  function selectDraft(newDraftIndex: number) {
+  function selectDraft(newDraftIndex: number, { isRejected = false } = {}) {
     if (newDraftIndex === draftIndex) return
     setDraftIndex(newDraftIndex)
     setActiveFieldIndex(0)
+    setIsDraftRejected(isRejected)
   }
 
   const focusNextField = useCallback(
     (fieldIndex: number) => {
       if (fieldIndex < lastFieldIndex) {
-        setActiveFieldIndex(fieldIndex + 1)
         setFocus(`drafts.${draftIndex}.fields.${fieldIndex + 1}.text`)
       } else {
         setActiveFieldIndex(null)
@@ -83,20 +86,24 @@ export function MeasurementForm({ customer, correctedSet, initialDrafts }: Measu
   function enterFraction(fieldIndex: number, fraction: number) {
     const fieldName = `drafts.${draftIndex}.fields.${fieldIndex}` as const
     const { text, unit } = getValues(fieldName)
-    setValue(`${fieldName}.text`, replaceFraction(text, fraction, unit), AS_USER_INPUT)
+    setValue(`${fieldName}.text`, replaceFraction(text, fraction, unit), {
+      shouldDirty: true,
+      shouldValidate: true,
+    })
     setFocus(`${fieldName}.text`)
   }
 
   function fillFromPrevious() {
     const draftName = `drafts.${draftIndex}` as const
-    setValue(draftName, fillDraft(getValues(draftName), previous), AS_USER_INPUT)
+    setValue(draftName, fillDraft(getValues(draftName), previous), { shouldDirty: true })
+    void form.trigger(draftName)
   }
 
   const saveDrafts = useSaveDrafts({
     form,
     customerId: customer.id,
     selectedIndex: draftIndex,
-    onSelectDraft: selectDraft,
+    onRejectDraft: (index) => selectDraft(index, { isRejected: true }),
     onSaved: leaveScreen,
   })
 
@@ -148,6 +155,15 @@ export function MeasurementForm({ customer, correctedSet, initialDrafts }: Measu
         </ContentColumn>
       )}
       <FormBody footer={footer}>
+        {isDraftRejected && (
+          <NoticeBanner
+            icon="alert-circle-outline"
+            tone="warning"
+            message={t("measurements.form.checkDraft", {
+              templateName: translateTerm(draft.templateName),
+            })}
+          />
+        )}
         {correctedSet && (
           <Field label={describeSet(correctedSet)} hint={t("measurements.form.correctionHint")} />
         )}

@@ -13,7 +13,7 @@ type SaveDraftsOptions = {
   form: UseFormReturn<MeasurementFormValues, unknown, MeasurementFormOutput>
   customerId: string
   selectedIndex: number
-  onSelectDraft: (draftIndex: number) => void
+  onRejectDraft: (draftIndex: number) => void
   onSaved: () => void
 }
 
@@ -22,7 +22,7 @@ export function useSaveDrafts({
   form,
   customerId,
   selectedIndex,
-  onSelectDraft,
+  onRejectDraft,
   onSaved,
 }: SaveDraftsOptions): () => Promise<void> {
   const { t } = useTranslation()
@@ -31,7 +31,7 @@ export function useSaveDrafts({
   const saveMeasurementSet = useShopStore((state) => state.saveMeasurementSet)
 
   function showValueRequired(draftIndex: number) {
-    onSelectDraft(draftIndex)
+    onRejectDraft(draftIndex)
     form.setError(
       `drafts.${draftIndex}.fields.0.text`,
       { type: "refusal", message: t("measurements.form.valueRequired") },
@@ -41,7 +41,7 @@ export function useSaveDrafts({
 
   function showInvalidDraft(errors: FieldErrors<MeasurementFormValues>) {
     if (errors.drafts?.[selectedIndex]) return
-    onSelectDraft(form.getValues("drafts").findIndex((_, index) => errors.drafts?.[index]))
+    onRejectDraft(form.getValues("drafts").findIndex((_, index) => errors.drafts?.[index]))
   }
 
   function saveSets(sets: MeasurementFormOutput["drafts"]) {

@@ -48,6 +48,13 @@ defineScreenshot("measurement-form.invalid", DEMO, async (app) => {
   await app.pressButton(app.t("common.save"))
 })
 
+defineScreenshot("measurement-form.invalid-draft", DEMO, async (app) => {
+  await startMeasuring(app)
+  await app.enterText(/Chest|چھاتی/, "151/2")
+  await app.pressByRole("radio", /Waistcoat|واسکٹ/)
+  await app.pressButton(app.t("common.save"))
+})
+
 defineScreenshot("measurement-form.multiple-drafts", DEMO, async (app) => {
   await enterMeasurements(app)
   await app.pressByRole("radio", /Kurta|کرتہ/)

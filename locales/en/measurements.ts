@@ -9,7 +9,7 @@ export const measurements = {
   unitNames: { in: "inches", cm: "centimetres" },
   empty: {
     title: "Not measured yet",
-    message: "Take them once and they go on each new order.",
+    message: "Measure once, and every new order gets a copy.",
   },
   form: {
     newTitle: "Measure {{name}}",
@@ -20,6 +20,7 @@ export const measurements = {
     next: "Next",
     notesPlaceholder: "Fit, style or anything to remember",
     valueRequired: "Enter at least one measurement",
+    checkDraft: "Check {{templateName}}, then save again.",
     correctionHint: "Orders that are already saved keep their own copy.",
     saved: "Measurements saved: {{templateNames}}",
   },

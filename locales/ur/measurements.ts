@@ -20,6 +20,7 @@ export const measurements = {
     next: "اگلا",
     notesPlaceholder: "فٹنگ، ڈیزائن یا یاد رکھنے کی کوئی بات",
     valueRequired: "کم از کم ایک ناپ لکھیں",
+    checkDraft: "پہلے {{templateName}} کا ناپ دیکھ لیں، پھر دوبارہ محفوظ کریں۔",
     correctionHint: "پہلے سے محفوظ آرڈرز کا ناپ نہیں بدلے گا۔",
     saved: "ناپ محفوظ ہو گیا: {{templateNames}}",
   },
