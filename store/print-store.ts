@@ -1,6 +1,5 @@
 import { createStore, type StoreApi } from "zustand/vanilla"
 import { shallow } from "zustand/vanilla/shallow"
-import { enforceTimeout } from "@/lib/async"
 import type { PrintRequest } from "@/lib/receipt/print-request"
 import { selectOrder } from "@/lib/selectors"
 import { canUseFeature } from "@/lib/subscription/feature-gate"
@@ -11,7 +10,6 @@ import type { ShopStore } from "./shop-store"
 
 // A short job on an open connection can finish between the two taps of a double tap.
 const DOUBLE_TAP_INTERVAL_MS = 500
-const ENCODING_TIMEOUT_MS = 60_000
 
 export type PrintFailure =
   PrinterFailure | "no_printer" | "encoding_failed" | "subscription_required"
@@ -61,11 +59,7 @@ export function createPrintStore(
     if (!canUseFeature(document, "print", clock.now())) return "subscription_required"
     if (!document.printer) return "no_printer"
 
-    const bytes = await enforceTimeout(
-      encodeRequest(request),
-      ENCODING_TIMEOUT_MS,
-      () => new Error(`Encoding of ${request.kind} exceeded ${ENCODING_TIMEOUT_MS} ms`),
-    ).catch(() => null)
+    const bytes = await encodeRequest(request).catch(() => null)
     if (!bytes) return "encoding_failed"
 
     return connectionStore.getState().sendBytes(document.printer.deviceId, bytes, onProgress)

@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from "zustand/vanilla"
+import { selectPaperWidth } from "@/lib/receipt/paper"
 import type { BluetoothState } from "@/services/printing/bluetooth-service"
 import {
   getPrinterFailure,
@@ -9,7 +10,6 @@ import {
 import type { Services } from "@/services/services"
 import type { ShopStore } from "./shop-store"
 
-const DEFAULT_PAPER_WIDTH_MM = 58
 // Progress is reported after each write of this many bytes.
 const WRITE_LENGTH = 1000
 
@@ -128,7 +128,7 @@ export function createConnectionStore(
         set({ scanStatus: "scanning", devices: [] })
         const setDevices = (devices: PrinterDevice[]) => set({ devices })
         const failure = await runWithBluetooth(() => printer.scan(setDevices).then(setDevices))
-        set({ scanStatus: failure ? "idle" : "finished" })
+        set(failure ? { scanStatus: "idle", devices: [] } : { scanStatus: "finished" })
       },
 
       findPrinter: () => (getPairedPrinter() ? get().checkPrinter() : get().scanForPrinters()),
@@ -143,7 +143,8 @@ export function createConnectionStore(
         set({ pairingDeviceId: deviceId })
         const failure = await runWithConnection(deviceId)
         if (!failure) {
-          shopStore.getState().setPrinter({ deviceId, name, paperWidthMm: DEFAULT_PAPER_WIDTH_MM })
+          const { document, setPrinter } = shopStore.getState()
+          setPrinter({ deviceId, name, paperWidthMm: selectPaperWidth(document) })
         }
         set({ pairingDeviceId: null })
       },

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next"
 import { PairedPrinter } from "@/components/printing/paired-printer"
 import { PrinterFailureCard } from "@/components/printing/printer-failure-card"
 import { PrinterSearch } from "@/components/printing/printer-search"
+import { PrinterStatusCard } from "@/components/printing/printer-status-card"
 import { ScanButton, SetupPrintButton } from "@/components/printing/setup-buttons"
 import { useBluetoothChange } from "@/components/printing/use-bluetooth-change"
 import { WaitingJobBanner } from "@/components/printing/waiting-job-banner"
@@ -41,6 +42,7 @@ export function PrinterSetupScreen() {
       <ScrollBody width="form" footer={printer ? <SetupPrintButton /> : <ScanButton />}>
         {request && queueFailure && <WaitingJobBanner request={request} />}
         {failure && <PrinterFailureCard failure={failure} isPaired={printer !== undefined} />}
+        {printer && !failure && !queueFailure && <PrinterStatusCard />}
         {printer ? <PairedPrinter printer={printer} /> : <PrinterSearch />}
       </ScrollBody>
     </Screen>

@@ -21,12 +21,7 @@ function PairButton({ device }: PairButtonProps) {
   const isDisabled = pairingDeviceId !== null
 
   return (
-    <Touchable
-      aria-label={t("printer.scan.pairDevice", { name: device.name })}
-      aria-busy={isPairing}
-      disabled={isDisabled}
-      onPress={() => pairPrinter(device)}
-    >
+    <Touchable aria-busy={isPairing} disabled={isDisabled} onPress={() => pairPrinter(device)}>
       <DeviceRow
         icon={device.isKnownPrinter ? "print-outline" : "bluetooth"}
         tone={device.isKnownPrinter ? "primary" : "neutral"}

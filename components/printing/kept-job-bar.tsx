@@ -73,7 +73,11 @@ export function KeptJobBar({ request, failure }: KeptJobProps) {
       className={clsx("z-10 max-h-[40%]", backgroundClass)}
       style={{ paddingTop: top, marginBottom: -top, paddingHorizontal: Math.max(left, right) }}
     >
-      <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-1.5 px-4 py-2.5">
+      <ScrollView
+        alwaysBounceVertical={false}
+        className="grow-0"
+        contentContainerClassName="gap-1.5 px-4 py-2.5"
+      >
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <View className="max-w-full flex-row items-center gap-2">
             <Icon name={icon} color={color} />

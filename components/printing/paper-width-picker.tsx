@@ -2,9 +2,8 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { AppText } from "@/components/ui/app-text"
 import { OptionCard } from "@/components/ui/option-card"
+import { PAPER_SIZES } from "@/lib/receipt/paper"
 import { PAPER_WIDTHS_MM, type PaperWidthMm } from "@/lib/schema"
-
-const COLUMNS = { 58: 32, 80: 48 }
 
 type PaperWidthPickerProps = { value: PaperWidthMm; onChange: (width: PaperWidthMm) => void }
 
@@ -23,7 +22,7 @@ export function PaperWidthPicker({ value, onChange }: PaperWidthPickerProps) {
             {t("printer.paper.width", { width })}
           </AppText>
           <AppText variant="caption" color="foreground-muted" align="center">
-            {t("printer.paper.columns", { columnCount: COLUMNS[width] })}
+            {t("printer.paper.columns", { columnCount: PAPER_SIZES[width].columnCount })}
           </AppText>
         </OptionCard>
       ))}

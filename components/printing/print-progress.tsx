@@ -6,12 +6,11 @@ import { Card } from "@/components/ui/card"
 import { IconCircle } from "@/components/ui/icon-circle"
 import { ProgressBar } from "@/components/ui/progress-bar"
 import { ContentColumn } from "@/components/ui/screen"
+import { TOAST_BOTTOM_OFFSET } from "@/components/ui/toast"
 import type { PrintRequest } from "@/lib/receipt/print-request"
 import { usePrintStore } from "@/providers/print-provider"
 import { useColors } from "@/providers/theme-provider"
 import { useJobName } from "./use-job-name"
-
-const TOAST_BOTTOM_OFFSET = 148
 
 type PrintProgressProps = { request: PrintRequest }
 

@@ -15,24 +15,29 @@ export function PrinterSearch() {
   const devices = useConnectionStore((state) => state.devices)
   const failure = useConnectionStore((state) => state.failure)
 
-  if (isBluetoothFailure(failure)) return null
-  if (scanStatus === "scanning" || devices.length > 0) {
-    return <DeviceList devices={devices} isScanning={scanStatus === "scanning"} />
+  if (isBluetoothFailure(failure) || (failure && devices.length === 0)) return null
+  if (scanStatus === "scanning") return <DeviceList devices={devices} isScanning />
+  if (scanStatus === "idle") {
+    return (
+      <EmptyState
+        illustration={PRINTER_ILLUSTRATION}
+        title={t("printer.firstUse.title")}
+        message={t("printer.firstUse.message")}
+      />
+    )
   }
-  if (failure) return null
 
-  return scanStatus === "idle" ? (
-    <EmptyState
-      illustration={PRINTER_ILLUSTRATION}
-      title={t("printer.firstUse.title")}
-      message={t("printer.firstUse.message")}
-    />
-  ) : (
-    <EmptyState
-      illustration={NO_RESULTS_ILLUSTRATION}
-      title={t("printer.scan.emptyTitle")}
-      message={t("printer.scan.emptyMessage")}
-    >
+  return (
+    <>
+      {devices.length > 0 ? (
+        <DeviceList devices={devices} isScanning={false} />
+      ) : (
+        <EmptyState
+          illustration={NO_RESULTS_ILLUSTRATION}
+          title={t("printer.scan.emptyTitle")}
+          message={t("printer.scan.emptyMessage")}
+        />
+      )}
       {bluetooth.permissionName === "location" && (
         <NoticeBanner
           icon="location-outline"
@@ -40,6 +45,6 @@ export function PrinterSearch() {
           message={t("printer.scan.locationHint")}
         />
       )}
-    </EmptyState>
+    </>
   )
 }

@@ -12,14 +12,15 @@ export function ScanButton() {
   const { t } = useTranslation()
   const scanStatus = useConnectionStore((state) => state.scanStatus)
   const failure = useConnectionStore((state) => state.failure)
+  const isPairing = useConnectionStore((state) => state.pairingDeviceId !== null)
   const scanForPrinters = useConnectionStore((state) => state.scanForPrinters)
 
   return (
     <Button
       label={t(scanStatus === "finished" ? "printer.scan.again" : "printer.scan.start")}
       icon="search-outline"
-      isBusy={scanStatus === "scanning"}
-      isDisabled={isBluetoothFailure(failure)}
+      isBusy={scanStatus === "scanning" && !isPairing}
+      isDisabled={isPairing || isBluetoothFailure(failure)}
       onPress={scanForPrinters}
     />
   )
@@ -35,7 +36,8 @@ export function SetupPrintButton() {
   const hasFailure = useConnectionStore((state) => state.failure !== null)
 
   function handlePress() {
-    if (request.kind !== "test_page") navigation.goBack()
+    // The screen is no longer focused on the second tap of a double tap.
+    if (request.kind !== "test_page" && navigation.isFocused()) navigation.goBack()
     printRequest(request)
   }
 

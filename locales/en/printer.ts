@@ -24,15 +24,16 @@ export const printer = {
   },
   firstUse: {
     title: "Connect your printer",
-    message: "Switch on your 58 or 80 mm Bluetooth receipt printer and keep it near this phone.",
+    message: "Switch on your Bluetooth receipt printer and keep it nearby.",
   },
+  checking: { title: "Looking for your printer", message: "Keep it switched on and nearby." },
+  ready: { title: "Ready to print", message: "Print a receipt or slip from any order." },
   scan: {
     start: "Search for printers",
     again: "Search again",
     searching: "Searching for printers…",
     results: "Nearby devices",
     pair: "Pair",
-    pairDevice: "Pair {{name}}",
     pinHint: "If the phone asks for a PIN, try 0000 or 1234.",
     emptyTitle: "No printers found",
     emptyMessage: "Check that the printer is on, nearby and not connected to another phone.",
@@ -69,7 +70,7 @@ export const printer = {
   failureMessages: {
     off: "Turn on Bluetooth, then come back. We will look for your printer.",
     denied: "Allow “{{permissionName}}” for Bakhiya in the phone’s settings, then come back.",
-    unreachable: "Check that the printer is on and near this phone.",
+    unreachable: "Check that the printer is on and nearby.",
     interrupted: "Printing stopped partway. Switch the printer off and on, then retry.",
     pairing_failed: "Check that the printer is on, then pair it again.",
     unsupported: "Choose a Bluetooth receipt printer that supports ESC/POS.",

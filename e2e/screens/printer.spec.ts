@@ -1,0 +1,92 @@
+import { defineScreenshot } from "../define-screenshot"
+import { openFeaturedOrder } from "../demo-steps"
+
+async function openPrinterSetup({ t, openTab, pressButton }) {
+  await openTab("Settings")
+  await pressButton(t("printer.title"))
+}
+
+async function startScan(app) {
+  await openPrinterSetup(app)
+  await app.pressButton(app.t("printer.scan.start"))
+}
+
+async function printReceipt(app) {
+  await openFeaturedOrder(app)
+  await app.pressButton(app.t("printer.print.receipt"))
+}
+
+async function printWithoutPrinter(app) {
+  await openPrinterSetup(app)
+  await app.pressButton(app.t("printer.forget.action"))
+  await app.pressButton(app.t("printer.forget.confirm"))
+  await app.pressButton(app.t("common.back"))
+  await printReceipt(app)
+}
+
+defineScreenshot("printer.main", { scenario: "demo" }, openPrinterSetup)
+defineScreenshot("printer.first-use", { scenario: "free" }, openPrinterSetup)
+defineScreenshot("printer.off", { scenario: "demo", printer: "off" }, openPrinterSetup)
+defineScreenshot("printer.denied", { scenario: "free", printer: "denied" }, openPrinterSetup)
+defineScreenshot(
+  "printer.unreachable",
+  { scenario: "demo", printer: "unreachable" },
+  openPrinterSetup,
+)
+defineScreenshot("printer.scanning", { scenario: "free", printer: "slow" }, startScan)
+defineScreenshot("printer.results", { scenario: "free" }, startScan)
+defineScreenshot("printer.none-found", { scenario: "free", printer: "unreachable" }, startScan)
+
+defineScreenshot("printer.connecting", { scenario: "free", printer: "slow" }, async (app) => {
+  await startScan(app)
+  await app.pressButton("XP-P810")
+})
+
+defineScreenshot("printer.unsupported", { scenario: "free" }, async (app) => {
+  await startScan(app)
+  await app.pressButton("Redmi Buds 6")
+})
+
+defineScreenshot("printer.locked", { scenario: "free" }, async (app) => {
+  await startScan(app)
+  await app.pressButton("MTP-II")
+})
+
+defineScreenshot("printer.forget", { scenario: "demo" }, async (app) => {
+  await openPrinterSetup(app)
+  await app.pressButton(app.t("printer.forget.action"))
+})
+
+defineScreenshot("printer.job-waiting", { scenario: "demo" }, async (app) => {
+  await printWithoutPrinter(app)
+  await app.pressButton(app.t("printer.scan.start"))
+  await app.pressButton("MTP-II")
+})
+
+defineScreenshot("print-job.main", { scenario: "demo", printer: "slow" }, async (app) => {
+  await printReceipt(app)
+  await app.page.getByText(app.t("printer.queue.printing")).waitFor()
+})
+
+defineScreenshot("print-job.sent", { scenario: "demo" }, async (app) => {
+  await printReceipt(app)
+  await app.page.getByText(app.t("printer.queue.sent")).waitFor()
+})
+
+defineScreenshot("kept-job.main", { scenario: "demo", printer: "unreachable" }, async (app) => {
+  await printReceipt(app)
+  await app.page.getByText(app.t("printer.failureTitles.unreachable")).waitFor()
+})
+
+defineScreenshot("kept-job.off", { scenario: "demo", printer: "off" }, async (app) => {
+  await printReceipt(app)
+  await app.pressButton(app.t("printer.print.slip"))
+  await app.pressButton(app.t("common.back"))
+  await app.page.getByText(app.t("printer.failureTitles.off")).waitFor()
+})
+
+defineScreenshot("kept-job.no-printer", { scenario: "demo" }, async (app) => {
+  await printWithoutPrinter(app)
+  await app.page.getByText(app.t("printer.firstUse.title")).waitFor()
+  await app.pressButton(app.t("common.back"))
+})
