@@ -65,6 +65,14 @@ describe("prices", () => {
 })
 
 describe("purchase", () => {
+  it("confirms success over the screen that it continues to", async () => {
+    await openPaywall()
+
+    await pressButton(SUBSCRIBE_YEARLY)
+
+    expect(screen.getByText("Bakhiya Pro is active")).toBeOnTheScreen()
+  })
+
   it("buys the selected plan once on a double tap", async () => {
     const purchase = jest.spyOn(await openPaywall(), "purchase")
 

@@ -14,7 +14,7 @@ const BENEFITS: { feature: GatedFeature; icon: IconName }[] = [
 export function BenefitList() {
   const { t } = useTranslation()
   return (
-    <View className="gap-2.5">
+    <View className="gap-2.5 py-1">
       {BENEFITS.map(({ feature, icon }) => (
         <View key={feature} accessible className="flex-row items-center gap-3">
           <IconCircle icon={icon} />

@@ -13,6 +13,7 @@ import {
   findPlanPrice,
   type PlanPrice,
 } from "@/lib/subscription/products"
+import { useShopStore } from "@/providers/shop-provider"
 import { useSubscriptionStore } from "@/providers/subscription-provider"
 import { useStoreName } from "./use-store-name"
 
@@ -91,10 +92,11 @@ function PricesFailedCard() {
   const store = useStoreName()
   const loadPrices = useSubscriptionStore((state) => state.loadPrices)
   const refreshEntitlement = useSubscriptionStore((state) => state.refreshEntitlement)
+  // On the Paywall, an active cache is one whose grace period ended without a reply from the store.
+  const isRenewalUnconfirmed = useShopStore((state) => state.document.entitlement.active)
 
   function retryStoreRequests() {
     void loadPrices()
-    // The shop may be here only because its renewal could not be confirmed.
     void refreshEntitlement()
   }
 
@@ -103,7 +105,11 @@ function PricesFailedCard() {
       icon="cloud-offline-outline"
       tone="warning"
       title={t("subscription.prices.failedTitle", { store })}
-      message={t("subscription.prices.failedMessage")}
+      message={
+        isRenewalUnconfirmed
+          ? t("subscription.prices.unconfirmedMessage")
+          : t("subscription.prices.failedMessage")
+      }
     >
       <Button icon="refresh" label={t("common.tryAgain")} onPress={retryStoreRequests} />
     </NoticeCard>

@@ -28,7 +28,8 @@ export function usePaywallExit(): void {
     // The Paywall is not focused while Terms or Privacy is open over it.
     if (!isPro || !isFocused || hasExitedRef.current) return
     navigation.goBack()
-    showToast({ message: t("subscription.activated") })
     deferredAction?.()
+    // After the action has rendered, because a sheet hides the current toast when it opens.
+    setTimeout(() => showToast({ message: t("subscription.activated") }), 0)
   }, [isPro, isFocused, deferredAction, navigation, t])
 }

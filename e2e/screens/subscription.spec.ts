@@ -1,4 +1,5 @@
 import { defineScreenshot } from "../define-screenshot"
+import { openFeaturedOrder } from "../demo-steps"
 
 const AT_LIMIT = { scenario: "free-limit" }
 
@@ -19,6 +20,11 @@ defineScreenshot("paywall.main", AT_LIMIT, openPaywall)
 defineScreenshot("paywall.loading", { ...AT_LIMIT, billing: "slow" }, openPaywall)
 defineScreenshot("paywall.unreachable", { ...AT_LIMIT, billing: "unreachable" }, openPaywall)
 defineScreenshot("paywall.expired", { scenario: "expired" }, openPaywall)
+defineScreenshot(
+  "paywall.unconfirmed",
+  { scenario: "expired", billing: "unreachable" },
+  openPaywall,
+)
 defineScreenshot("paywall.purchasing", { ...AT_LIMIT, billing: "slow" }, purchaseYearlyPlan)
 defineScreenshot("paywall.cancelled", { ...AT_LIMIT, billing: "cancel" }, purchaseYearlyPlan)
 defineScreenshot("paywall.refused", { ...AT_LIMIT, billing: "refuse" }, purchaseYearlyPlan)
@@ -43,6 +49,17 @@ defineScreenshot(
     await pressByRole("radio", t("subscription.planName.monthly"))
   },
 )
+
+defineScreenshot("paywall.print", { scenario: "expired" }, async (app) => {
+  await openFeaturedOrder(app)
+  await app.pressButton(app.t("printer.print.receipt"))
+})
+
+defineScreenshot("paywall.template", { scenario: "free" }, async (app) => {
+  await openSettings(app)
+  await app.pressButton(app.t("templates.title"))
+  await app.pressButton(app.t("templates.newTemplate"))
+})
 
 defineScreenshot("paywall.success", AT_LIMIT, purchaseYearlyPlan)
 

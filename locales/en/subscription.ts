@@ -48,6 +48,8 @@ export const subscription = {
     loading: "Loading prices",
     failedTitle: "Can’t reach {{store}}",
     failedMessage: "Connect to the internet to see prices.",
+    unconfirmedMessage:
+      "If your subscription has renewed, Pro comes back as soon as you connect to the internet.",
     saving: "Save {{percent}}",
     period: {
       monthly: "per month",
@@ -62,7 +64,7 @@ export const subscription = {
     },
     renewal: "Renews automatically until you cancel in {{store}}.",
     cancelled: "Purchase cancelled. You have not been charged.",
-    refused: "The payment didn’t go through. Check your payment method in {{store}} and try again.",
+    refused: "The payment didn’t go through. Check your payment method in {{store}}.",
     pending: "Waiting for your payment. Pro starts as soon as {{store}} confirms it.",
   },
   restore: {

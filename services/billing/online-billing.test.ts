@@ -62,6 +62,15 @@ describe.each([
     expect(listener).toHaveBeenCalledTimes(1)
   })
 
+  it("reports a repeated online state once", () => {
+    const { network, listener } = subscribeListener()
+
+    network.setReachable(true)
+    network.setReachable(true)
+
+    expect(listener).toHaveBeenCalledTimes(1)
+  })
+
   it("reports nothing after unsubscribing", () => {
     const { nativeModule, network, listener, unsubscribe } = subscribeListener()
 

@@ -31,8 +31,11 @@ export function createOnlineBilling(
 
   function subscribeToUpdates(listener: () => void): () => void {
     const unsubscribeFromStore = store.subscribeToUpdates(listener)
+    // Android repeats the event whenever a property of the connection changes.
+    let wasReachable = false
     const networkSubscription = network.addNetworkStateListener(({ isInternetReachable }) => {
-      if (isInternetReachable) listener()
+      if (isInternetReachable && !wasReachable) listener()
+      wasReachable = isInternetReachable === true
     })
     return () => {
       unsubscribeFromStore()

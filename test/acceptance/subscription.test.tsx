@@ -73,6 +73,27 @@ describe("acceptance check 6", () => {
   })
 })
 
+describe("the Paywall's headline", () => {
+  it("is about receipts when printing opened it", async () => {
+    await renderFreeShop(1)
+    await openFirstOrder()
+
+    await pressButton("Print receipt")
+
+    expect(screen.getByText("Hand over a printed receipt")).toBeOnTheScreen()
+  })
+
+  it("is about measuring when a new template opened it", async () => {
+    await renderFreeShop(0)
+    await openTab("Settings")
+    await pressButton("Measurement templates")
+
+    await pressButton("New template")
+
+    expect(screen.getByText("Measure your own way")).toBeOnTheScreen()
+  })
+})
+
 describe("the Dashboard's count of free orders", () => {
   it("is absent with 11 orders", async () => {
     await renderFreeShop(11)
@@ -134,6 +155,16 @@ describe("an offline shop whose grace period ends in one minute", () => {
     await pressButton("Close")
 
     expect(screen.getByLabelText("Waistcoat unit price")).toHaveDisplayValue("800")
+  })
+
+  it("saves that order without a purchase if Try again finds a renewal", async () => {
+    const { services, readDocument } = await renderOfflineShop()
+    await saveOrderAfterExpiry()
+
+    jest.spyOn(services.billing, "getEntitlement").mockResolvedValue(buildActiveEntitlement())
+    await pressButton("Try again")
+
+    expect((await readDocument()).orders).toHaveLength(16)
   })
 
   it("saves and shows that order after a purchase", async () => {
