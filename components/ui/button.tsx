@@ -1,4 +1,5 @@
 import { clsx } from "clsx"
+import { useTranslation } from "react-i18next"
 import { ActivityIndicator, View } from "react-native"
 import { useColors, type ColorToken } from "@/providers/theme-provider"
 import { AppText } from "./app-text"
@@ -50,13 +51,14 @@ export function Button({
   isLocked = false,
   className,
 }: ButtonProps) {
+  const { t } = useTranslation()
   const colors = useColors()
   const { containerClass, color } = VARIANTS[isDisabled ? "disabled" : variant]
   const metrics = SIZES[size]
 
   return (
     <Touchable
-      aria-label={accessibilityLabel}
+      aria-label={isLocked ? `${accessibilityLabel} ${t("common.pro")}` : accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       hitSlop={4}
