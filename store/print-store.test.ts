@@ -1,5 +1,6 @@
-import { buildActiveEntitlement, buildDocument, buildOrder } from "@/test/factories"
+import { buildActiveEntitlement } from "@/test/factories"
 import { createLoadedShopStore } from "@/test/fake-services"
+import { buildPairedShop } from "@/test/printer-fixtures"
 import { runTimersUntilSettled } from "@/test/run-timers"
 import { createPrintStore } from "./print-store"
 import { createConnectionStore } from "./printer-connection-store"
@@ -14,12 +15,7 @@ const rejectEncoding = () => Promise.reject(new Error("View capture failed"))
 
 /** Returns a queue that holds `requests`, for a subscribed shop with a paired printer. */
 async function createQueue(requests, { printerMode, ...documentOverrides } = {}) {
-  const document = buildDocument({
-    orders: [buildOrder()],
-    entitlement: buildActiveEntitlement(),
-    printer: { deviceId: "printer-1", name: "MTP-II", paperWidthMm: 58 },
-    ...documentOverrides,
-  })
+  const document = buildPairedShop(documentOverrides)
   const { services, shopStore } = await createLoadedShopStore({ document, printerMode })
   const connectionStore = createConnectionStore(services, shopStore)
   const store = createPrintStore(services, shopStore, connectionStore)

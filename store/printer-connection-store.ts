@@ -22,10 +22,10 @@ export type ConnectionState = {
   scanStatus: "idle" | "scanning" | "finished"
   devices: PrinterDevice[]
   pairingDeviceId: string | null
-  isSetupOpen: boolean
+  isSetupFocused: boolean
   /** Clears earlier scan results and calls `checkPrinter`. */
   openSetup(): Promise<void>
-  closeSetup(): void
+  setSetupFocused(isSetupFocused: boolean): void
   /** Checks Bluetooth and connects to the paired printer, if there is one. */
   checkPrinter(): Promise<void>
   scanForPrinters(): Promise<void>
@@ -108,15 +108,14 @@ export function createConnectionStore(
       scanStatus: "idle",
       devices: [],
       pairingDeviceId: null,
-      isSetupOpen: false,
+      isSetupFocused: false,
 
       openSetup() {
-        set({ isSetupOpen: true })
         if (get().scanStatus === "finished") set({ scanStatus: "idle", devices: [] })
         return get().checkPrinter()
       },
 
-      closeSetup: () => set({ isSetupOpen: false }),
+      setSetupFocused: (isSetupFocused) => set({ isSetupFocused }),
 
       async checkPrinter() {
         const pairedPrinter = getPairedPrinter()

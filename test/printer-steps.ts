@@ -1,15 +1,9 @@
 import { act } from "@testing-library/react-native"
-import { buildActiveEntitlement, buildDocument, buildOrder } from "./factories"
+import { buildPairedShop } from "./printer-fixtures"
 import { advanceTime, openTab, pressButton, renderApp } from "./render-app"
 
-/** Renders a subscribed shop that has one order and a paired printer. */
 function renderPairedShop({ printerMode, ...documentOverrides } = {}) {
-  const document = buildDocument({
-    orders: [buildOrder()],
-    entitlement: buildActiveEntitlement(),
-    printer: { deviceId: "printer-1", name: "MTP-II", paperWidthMm: 58 },
-    ...documentOverrides,
-  })
+  const document = buildPairedShop(documentOverrides)
   return renderApp({ document, printerMode })
 }
 

@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent } from "react"
+import { useFocusEffect } from "@react-navigation/native"
+import { useCallback, useEffect, useEffectEvent } from "react"
 import { useTranslation } from "react-i18next"
 import { PairedPrinter } from "@/components/printing/paired-printer"
 import { PrinterFailureCard } from "@/components/printing/printer-failure-card"
@@ -17,7 +18,7 @@ export function PrinterSetupScreen() {
   const printer = useShopStore((state) => state.document.printer)
   const failure = useConnectionStore((state) => state.failure)
   const openSetup = useConnectionStore((state) => state.openSetup)
-  const closeSetup = useConnectionStore((state) => state.closeSetup)
+  const setSetupFocused = useConnectionStore((state) => state.setSetupFocused)
   const applyBluetoothState = useConnectionStore((state) => state.applyBluetoothState)
   const request = usePrintStore((state) => state.requests[0])
   const queueFailure = usePrintStore((state) => state.failure)
@@ -25,7 +26,6 @@ export function PrinterSetupScreen() {
 
   // A job that lacked a printer waits until the user leaves, so the paper width can be set first.
   const handleClose = useEffectEvent(() => {
-    closeSetup()
     if (printer && queueFailure === "no_printer") resumeQueue()
   })
 
@@ -33,6 +33,13 @@ export function PrinterSetupScreen() {
     void openSetup()
     return () => handleClose()
   }, [openSetup])
+
+  useFocusEffect(
+    useCallback(() => {
+      setSetupFocused(true)
+      return () => setSetupFocused(false)
+    }, [setSetupFocused]),
+  )
 
   useBluetoothChange(applyBluetoothState)
 

@@ -53,7 +53,7 @@ export function KeptJobBar({ request, failure }: KeptJobProps) {
   const { icon, tone, title, message } = useFailureNotice(failure)
   const jobName = useJobName(request)
   const resumeQueue = usePrintStore((state) => state.resumeQueue)
-  const isSetupOpen = useConnectionStore((state) => state.isSetupOpen)
+  const isSetupFocused = useConnectionStore((state) => state.isSetupFocused)
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible)
   const { backgroundClass, color } = TONES[tone]
 
@@ -64,7 +64,7 @@ export function KeptJobBar({ request, failure }: KeptJobProps) {
   })
 
   // Printer setup presents the job and the printer's failures itself.
-  const isShownBySetup = isSetupOpen && failure !== "encoding_failed"
+  const isShownBySetup = isSetupFocused && failure !== "encoding_failed"
   if (isShownBySetup || isKeyboardVisible) return null
 
   return (
@@ -78,9 +78,9 @@ export function KeptJobBar({ request, failure }: KeptJobProps) {
         className="grow-0"
         contentContainerClassName="gap-1.5 px-4 py-2.5"
       >
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <View className="max-w-full flex-row items-center gap-2">
-            <Icon name={icon} color={color} />
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <View className="max-w-full flex-row items-center gap-1.5">
+            <Icon name={icon} size={18} color={color} />
             <AppText weight="semibold" color={color} className="shrink">
               {title}
             </AppText>

@@ -60,8 +60,8 @@ export function PairedPrinter({ printer }: PairedPrinterProps) {
       <ListCard className="mt-1 py-1">
         <ListRow
           icon="receipt-outline"
-          label={t("printer.layout.title")}
-          description={t("printer.layout.description")}
+          label={t("settings.receiptLayout")}
+          description={t("printer.layoutDescription")}
           onPress={() => navigation.navigate("ReceiptLayout")}
         />
       </ListCard>

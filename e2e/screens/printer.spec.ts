@@ -79,7 +79,8 @@ defineScreenshot("kept-job.main", { scenario: "demo", printer: "unreachable" }, 
 })
 
 defineScreenshot("kept-job.off", { scenario: "demo", printer: "off" }, async (app) => {
-  await printReceipt(app)
+  await app.pressButton(/#\d{4}.*·/)
+  await app.pressButton(app.t("printer.print.receipt"))
   await app.pressButton(app.t("printer.print.slip"))
   await app.pressButton(app.t("common.back"))
   await app.page.getByText(app.t("printer.failureTitles.off")).waitFor()

@@ -51,7 +51,7 @@ export const printer = {
     width: "{{width}} mm",
     columns: "{{columnCount}} characters a line",
   },
-  layout: { title: "Receipt layout", description: "Choose what is printed" },
+  layoutDescription: "Choose what is printed",
   permissionNames: {
     bluetooth: "Bluetooth",
     nearby_devices: "Nearby devices",

@@ -51,7 +51,7 @@ export const printer = {
     width: "{{width}} ملی میٹر",
     columns: "ایک سطر میں {{columnCount}} حروف",
   },
-  layout: { title: "رسید کی ترتیب", description: "منتخب کریں کہ کیا پرنٹ ہو" },
+  layoutDescription: "منتخب کریں کہ کیا پرنٹ ہو",
   permissionNames: {
     bluetooth: "بلوٹوتھ",
     nearby_devices: "قریبی آلات",
