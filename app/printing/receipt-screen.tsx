@@ -2,16 +2,14 @@ import { useRef, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { useShallow } from "zustand/react/shallow"
-import { ORDER_BOOK_ILLUSTRATION } from "@/components/orders/order-illustrations"
+import { MissingOrder } from "@/components/orders/missing-order"
 import { PrintButtons } from "@/components/printing/print-buttons"
 import { ReceiptPreview } from "@/components/receipt/receipt-preview"
 import { ReceiptTitleBar } from "@/components/receipt/receipt-title-bar"
 import { ShareImageButton } from "@/components/receipt/share-image-button"
 import { ListCard } from "@/components/ui/card"
-import { EmptyState } from "@/components/ui/empty-state"
 import { ListRow } from "@/components/ui/list-row"
 import { Screen, ScrollBody } from "@/components/ui/screen"
-import { TitleBar } from "@/components/ui/title-bar"
 import { padOrderNumber } from "@/lib/orders/order-number"
 import { selectOrderContent, type ReceiptKind } from "@/lib/receipt/receipt-content"
 import { useFormatters } from "@/providers/formatters-provider"
@@ -28,18 +26,7 @@ export function ReceiptScreen({ navigation, route }: StackScreenProps<"Receipt">
     useShallow((state) => selectOrderContent(state.document, orderId, kind)),
   )
 
-  if (!content) {
-    return (
-      <Screen>
-        <TitleBar leading="back" />
-        <EmptyState
-          illustration={ORDER_BOOK_ILLUSTRATION}
-          title={t("orderDetail.missing.title")}
-          message={t("orderDetail.missing.message")}
-        />
-      </Screen>
-    )
-  }
+  if (!content) return <MissingOrder />
 
   const orderNumber = content.order.number
   const footer = (

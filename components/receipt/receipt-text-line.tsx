@@ -1,13 +1,25 @@
 import { PixelRatio, Text, View, type TextStyle } from "react-native"
 import { DOTS_PER_COLUMN } from "@/lib/receipt/paper"
-import { isPrintableAscii, simplifyTypography } from "@/lib/receipt/printable-text"
 import type { TextLine } from "@/lib/receipt/row-layout"
+import { hasArabicScript } from "@/lib/text"
 import { useColors } from "@/providers/theme-provider"
 
-// Sizes are in printer dots. Bitmap lines have room for Vazirmatn's line box of 1.56 em.
-const STANDARD_SIZES = { columnSpan: 1, urduFontSize: 23, lineHeight: { ascii: 30, bitmap: 37 } }
-const LARGE_SIZES = { columnSpan: 2, urduFontSize: 36, lineHeight: { ascii: 54, bitmap: 58 } }
-const MONOSPACE_ADVANCE_EM = 0.6001
+// Sizes are in printer dots. Roboto Mono is 0.6 em wide, so at 20 it fills one printer column.
+// Amounts in a bitmap line use Vazirmatn too, because a slashed zero prints like an 8.
+const FONTS = {
+  ascii: {
+    family: "RobotoMono",
+    standard: { fontSize: 20, lineHeight: 30 },
+    large: { fontSize: 40, lineHeight: 54 },
+  },
+  bitmap: {
+    family: "Vazirmatn",
+    standard: { fontSize: 24, lineHeight: 38 },
+    large: { fontSize: 37, lineHeight: 58 },
+  },
+}
+// Android rounds a font size up to a whole pixel, which would wrap a line that fills the paper.
+const ROUNDING_ALLOWANCE_PX = 1.05
 
 type ReceiptTextLineProps = {
   line: TextLine
@@ -15,66 +27,57 @@ type ReceiptTextLineProps = {
   dotSize: number
 }
 
-type CellProps = ReceiptTextLineProps & { text: string; align: TextLine["align"] }
-
-function getCellFont(text: string, { line, dotSize }: ReceiptTextLineProps): TextStyle {
-  const sizes = line.emphasis === "large" ? LARGE_SIZES : STANDARD_SIZES
-  const weight = line.emphasis === "regular" ? "regular" : "bold"
-  const lineHeight = sizes.lineHeight[line.kind] * dotSize
-  const lineBox = { lineHeight, minHeight: lineHeight }
-
-  if (!isPrintableAscii(text)) {
-    return { ...lineBox, fontFamily: `Vazirmatn-${weight}`, fontSize: sizes.urduFontSize * dotSize }
+function getLineFont({ kind, emphasis }: TextLine, dotSize: number): TextStyle {
+  const font = FONTS[kind]
+  const { fontSize, lineHeight } = emphasis === "large" ? font.large : font.standard
+  return {
+    fontFamily: `${font.family}-${emphasis === "regular" ? "regular" : "bold"}`,
+    fontSize: fontSize * dotSize - ROUNDING_ALLOWANCE_PX / PixelRatio.get(),
+    lineHeight: lineHeight * dotSize,
+    minHeight: lineHeight * dotSize,
   }
-  const characterWidth = sizes.columnSpan * DOTS_PER_COLUMN * dotSize
-  // One pixel less, because Android rounds a font size up, which would wrap a full line.
-  const fontSize = characterWidth / MONOSPACE_ADVANCE_EM - 1 / PixelRatio.get()
-  return { ...lineBox, fontFamily: `RobotoMono-${weight}`, fontSize, writingDirection: "ltr" }
-}
-
-/** An ASCII cell is monospaced in a bitmap line too, so its digits match the printer's own. */
-function Cell({ text, align, ...lineProps }: CellProps) {
-  const { ink } = useColors()
-  const simplifiedText = simplifyTypography(text)
-  const displayedText = isPrintableAscii(simplifiedText) ? simplifiedText : text
-  return (
-    <Text
-      allowFontScaling={false}
-      style={{
-        ...getCellFont(displayedText, lineProps),
-        flexGrow: 1,
-        maxWidth: "100%",
-        color: ink,
-        textAlign: align,
-      }}
-    >
-      {displayedText}
-    </Text>
-  )
 }
 
 /** Draws `line` for the preview, the shared image and the printer's bitmaps. */
-export function ReceiptTextLine(props: ReceiptTextLineProps) {
-  const { text, value, align, indentColumns } = props.line
-  const isMirrored = align === "right"
-  const columnWidth = DOTS_PER_COLUMN * props.dotSize
-  const hasWords = /[^-]/.test(text + value)
+export function ReceiptTextLine({ line, dotSize }: ReceiptTextLineProps) {
+  const { ink } = useColors()
+  const isMirrored = line.align === "right"
+  const isDecoration = /^-*$/.test(line.text + line.value)
+  const columnWidth = DOTS_PER_COLUMN * dotSize
+
+  function renderCell(text: string, textAlign: TextLine["align"]) {
+    return (
+      <Text
+        allowFontScaling={false}
+        style={{
+          ...getLineFont(line, dotSize),
+          flexGrow: 1,
+          maxWidth: "100%",
+          color: ink,
+          textAlign,
+          writingDirection: hasArabicScript(text) ? undefined : "ltr",
+        }}
+      >
+        {text}
+      </Text>
+    )
+  }
 
   return (
     <View
-      accessible={hasWords}
-      aria-hidden={!hasWords}
+      accessible={!isDecoration}
+      aria-hidden={isDecoration}
       style={{
-        // The line names physical sides, so it must not follow the direction of the app.
+        // `line.align` is a physical side, so the row must not follow the direction of the app.
         direction: "ltr",
         flexDirection: isMirrored ? "row-reverse" : "row",
         flexWrap: "wrap",
         columnGap: columnWidth / 2,
-        [isMirrored ? "paddingRight" : "paddingLeft"]: indentColumns * columnWidth,
+        [isMirrored ? "paddingRight" : "paddingLeft"]: line.indentColumns * columnWidth,
       }}
     >
-      <Cell {...props} text={text} align={align} />
-      {value !== "" && <Cell {...props} text={value} align={isMirrored ? "left" : "right"} />}
+      {renderCell(line.text, line.align)}
+      {line.value !== "" && renderCell(line.value, isMirrored ? "left" : "right")}
     </View>
   )
 }

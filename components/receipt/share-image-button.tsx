@@ -38,6 +38,7 @@ export function ShareImageButton({ viewRef, fileName }: ShareImageButtonProps) {
     <Button
       icon="share-outline"
       label={t("receipt.share")}
+      accessibilityLabel={t("receipt.shareAsImage")}
       isBusy={isBusy}
       onPress={shareImage}
       className="grow-[8]"

@@ -13,7 +13,7 @@ async function openFeaturedReceipt(app) {
 
 async function openLayout({ t, openTab, pressButton }) {
   await openTab("Settings")
-  await pressButton(t("receipt.layout.title"))
+  await pressButton(t("settings.receiptLayout"))
 }
 
 function selectSlip({ t, pressByRole }) {

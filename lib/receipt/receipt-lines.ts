@@ -39,9 +39,10 @@ export function createReceiptLines(
 ): ReceiptLine[] {
   const { logoUri, language } = settings.profile
   const { columnCount } = PAPER_SIZES[settings.paperWidthMm]
-  const textLines = createRows(content, settings).flatMap((row) =>
-    layOutRow(row, columnCount, isRtlLanguage(language)),
-  )
+  const fitRow = (row: ReceiptRow) => layOutRow(row, columnCount, isRtlLanguage(language))
+  const textLines = createRows(content, settings).flatMap(fitRow)
+
   const isLogoShown = settings.layout.showLogo || content.kind === "test_page"
-  return logoUri && isLogoShown ? [{ kind: "logo", uri: logoUri }, ...textLines] : textLines
+  if (!logoUri || !isLogoShown) return textLines
+  return [{ kind: "logo", uri: logoUri }, ...fitRow({ text: "" }), ...textLines]
 }

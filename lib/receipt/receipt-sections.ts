@@ -81,10 +81,10 @@ export function createBillRows(
   { layout, t, formatters }: ReceiptSettings,
 ): ReceiptRow[] {
   if (kind === "slip" && !layout.showPayments) return []
-  const { formatDisplayDate, formatMoney, joinList } = formatters
+  const { formatDisplayDate, formatMoney } = formatters
   const balance = calculateBalance(order, payments)
   const paymentRows = payments.map(({ method, paidAt, amount }) => ({
-    text: joinList([t(`payments.method.${method}`), formatDisplayDate(paidAt)]),
+    text: t(`payments.method.${method}`) + t("common.listSeparator") + formatDisplayDate(paidAt),
     value: `-${formatAmount(amount)}`,
   }))
 

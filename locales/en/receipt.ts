@@ -1,6 +1,7 @@
 export const receipt = {
   kind: { receipt: "Receipt", slip: "Slip" },
-  share: "Share as image",
+  share: "Share",
+  shareAsImage: "Share as image",
   shareFailed: "Could not share the image",
   paperWidth: "{{width}} mm paper",
   paper: {

@@ -1,6 +1,7 @@
 export const receipt = {
   kind: { receipt: "رسید", slip: "پرچی" },
-  share: "تصویر بنا کر بھیجیں",
+  share: "بھیجیں",
+  shareAsImage: "تصویر بنا کر بھیجیں",
   shareFailed: "تصویر نہیں بھیجی جا سکی",
   paperWidth: "{{width}} ملی میٹر کاغذ",
   paper: {
