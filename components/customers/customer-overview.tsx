@@ -1,6 +1,6 @@
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
+import { useWindowDimensions, View } from "react-native"
 import { ContactButtons } from "@/components/contact/contact-buttons"
 import { MessageSheet } from "@/components/contact/message-sheet"
 import { useMessageDrafts } from "@/components/contact/use-message-drafts"
@@ -15,6 +15,8 @@ import { useFormatters } from "@/providers/formatters-provider"
 import { useShopStore } from "@/providers/shop-provider"
 
 const LONG_NAME_LENGTH = 24
+// On a narrower screen, or with larger text, the name and phone need the avatar's space.
+const AVATAR_MIN_WINDOW_WIDTH = 360
 
 type BalanceCardProps = { customer: Customer; balance: CustomerBalance }
 
@@ -56,6 +58,7 @@ type CustomerOverviewProps = { customer: Customer }
 /** The customer's name, phone, notes and balance. */
 export function CustomerOverview({ customer }: CustomerOverviewProps) {
   const { t } = useTranslation()
+  const { width, fontScale } = useWindowDimensions()
   const { formatPhone } = useFormatters()
   const { createGreetingDraft } = useMessageDrafts()
   const balance = useShopStore((state) =>
@@ -65,7 +68,7 @@ export function CustomerOverview({ customer }: CustomerOverviewProps) {
   return (
     <>
       <View className="flex-row items-center gap-3">
-        <Avatar name={customer.name} isLarge />
+        {width >= AVATAR_MIN_WINDOW_WIDTH * fontScale && <Avatar name={customer.name} isLarge />}
         <View className="flex-1">
           <AppText
             role="heading"

@@ -33,7 +33,7 @@ export const CustomerRow = memo(function CustomerRow({
       <Touchable onPress={() => onOpen(customer.id)} className="px-3.5">
         <CustomerSummary customer={customer}>
           {owedAmount !== undefined && (
-            <View className="max-w-[40%]">
+            <View className="max-w-[50%]">
               <AppText weight="semibold" align="end" numberOfLines={1} adjustsFontSizeToFit>
                 {formatMoney(owedAmount)}
               </AppText>

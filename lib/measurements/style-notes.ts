@@ -23,7 +23,7 @@ function isSamePhrase(phrase: string, style: string): boolean {
   return phrase.trim().toLowerCase() === style.toLowerCase()
 }
 
-/** Returns true if `style` is a whole phrase of `notes`, so "Half ban" does not match "ban". */
+/** Returns true if `style` is a whole phrase of `notes`, so "No round cuff" lacks "Round cuff". */
 export function hasStyle(notes: string, style: string): boolean {
   return notes.split(/[,،\n]/).some((phrase) => isSamePhrase(phrase, style))
 }
