@@ -16,8 +16,10 @@ import { findPlanPrice } from "@/lib/subscription/products"
 import { useSubscriptionStore } from "@/providers/subscription-provider"
 import type { StackScreenProps } from "../navigation/routes"
 
-// In a shorter window, relative to the text size, a fixed footer would cover most of the content.
+// In a shorter window, a fixed footer would cover most of the content.
 const FIXED_FOOTER_MIN_HEIGHT = 520
+// In a shorter window, the benefits would push the choice of plan out of view.
+const BENEFITS_FIRST_MIN_HEIGHT = 800
 
 export function PaywallScreen({ route }: StackScreenProps<"Paywall">) {
   const { t } = useTranslation()
@@ -35,7 +37,9 @@ export function PaywallScreen({ route }: StackScreenProps<"Paywall">) {
 
   const selectedPrice = findPlanPrice(prices, preferredPlan) ?? prices[0]
   const controls = hasFailed ? <LegalLinks /> : <PurchaseControls price={selectedPrice} />
-  const hasFixedFooter = !hasFailed && height / fontScale >= FIXED_FOOTER_MIN_HEIGHT
+  const scaledHeight = height / fontScale
+  const hasFixedFooter = !hasFailed && scaledHeight >= FIXED_FOOTER_MIN_HEIGHT
+  const arePlansFirst = scaledHeight < BENEFITS_FIRST_MIN_HEIGHT
 
   return (
     <Screen>
@@ -50,8 +54,9 @@ export function PaywallScreen({ route }: StackScreenProps<"Paywall">) {
       </TitleBar>
       <ScrollBody width="form" footer={hasFixedFooter && controls}>
         <PaywallHero feature={route.params.feature} />
-        <BenefitList />
+        {!arePlansFirst && <BenefitList />}
         <PlanOptions selectedPlan={selectedPrice?.plan} onSelect={setPreferredPlan} />
+        {arePlansFirst && <BenefitList />}
         {!hasFixedFooter && controls}
       </ScrollBody>
     </Screen>

@@ -61,7 +61,10 @@ defineScreenshot("paywall.template", { scenario: "free" }, async (app) => {
   await app.pressButton(app.t("templates.newTemplate"))
 })
 
-defineScreenshot("paywall.success", AT_LIMIT, purchaseYearlyPlan)
+defineScreenshot("paywall.success", AT_LIMIT, async (app) => {
+  await purchaseYearlyPlan(app)
+  await app.page.getByRole("dialog").waitFor()
+})
 
 for (const name of ["terms", "privacy"]) {
   defineScreenshot(`${name}.main`, AT_LIMIT, async (app) => {

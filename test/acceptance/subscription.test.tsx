@@ -78,7 +78,7 @@ describe("the Paywall's headline", () => {
     await renderFreeShop(1)
     await openFirstOrder()
 
-    await pressButton("Print receipt")
+    await pressButton("Print receipt Pro")
 
     expect(screen.getByText("Hand over a printed receipt")).toBeOnTheScreen()
   })
