@@ -8,12 +8,13 @@ import { advanceTime, pressButton, renderApp } from "@/test/render-app"
 
 const TOAST_TEXT = "Could not read your saved records"
 
-async function renderUnreadableShop() {
+async function renderUnreadableShop({ isRtl = false } = {}) {
   const services = await createFakeServices({ document: buildDocument({ orders: buildOrders(5) }) })
   await seedSnapshot(services, buildDocument({ orders: buildOrders(4) }))
   const intactEntries = [...services.storage.values]
   corruptStoredOrders(services.storage)
   services.storage.writeCount = 0
+  services.layoutDirection.isRtl = isRtl
   return {
     ...(await renderApp({ services })),
     repairStorage: () => services.storage.multiSet(intactEntries),
@@ -24,6 +25,12 @@ it("shows a toast", async () => {
   await renderUnreadableShop()
 
   expect(screen.getByText(TOAST_TEXT)).toBeOnTheScreen()
+})
+
+it("is in Urdu for a mirrored shop on an English device", async () => {
+  await renderUnreadableShop({ isRtl: true })
+
+  expect(screen.getByText("آپ کا ریکارڈ نہیں کھلا")).toBeOnTheScreen()
 })
 
 it("writes no key until the user confirms a recovery", async () => {

@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react"
+import { useEffect, useLayoutEffect, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { MENDED_BOOK_ILLUSTRATION } from "@/components/backup/backup-illustrations"
@@ -15,6 +15,7 @@ import { Screen, ScrollBody } from "@/components/ui/screen"
 import { GroupLabel } from "@/components/ui/section-header"
 import { hideToast, showToast } from "@/components/ui/toast"
 import { useBackupStore, useSnapshotStore } from "@/providers/backup-provider"
+import { useServices } from "@/providers/services-provider"
 import { useShopStore } from "@/providers/shop-provider"
 
 function NewShopRow() {
@@ -56,7 +57,14 @@ export function RecoveryScreen() {
   const { restoreAfterConfirmation } = useSnapshotRestore()
   const snapshots = useSnapshotStore((state) => state.snapshots)
   const loadDocument = useShopStore((state) => state.loadDocument)
+  const setLanguage = useShopStore((state) => state.setLanguage)
+  const { isRtl } = useServices().layoutDirection
   const [isLoading, setIsLoading] = useState(false)
+
+  // The shop's language is unreadable, but the layout direction that it set is stored separately.
+  useLayoutEffect(() => {
+    setLanguage(isRtl ? "ur" : "en")
+  }, [isRtl, setLanguage])
 
   // A successful load unmounts this screen, so each load that ends here has failed.
   useEffect(() => {

@@ -63,7 +63,7 @@ describe("import", () => {
     await pickBackupFile(services, createBackupText({ shopName: "Old Shop" }))
 
     expect(screen.getByText("Old Shop · 3 Jan 2027")).toBeOnTheScreen()
-    expect(screen.getByLabelText("Orders, This phone: 8, In the file: 3")).toBeOnTheScreen()
+    expect(screen.getByLabelText("Orders, Now: 8, Backup: 3")).toBeOnTheScreen()
   })
 
   it.each([

@@ -6,7 +6,7 @@ import { COUNTED_COLLECTIONS, type RecordCounts } from "@/lib/backup/record-coun
 import { formatAmount } from "@/lib/money"
 import { useFormatters } from "@/providers/formatters-provider"
 
-const COLUMN_CLASS = "w-[27%]"
+const COLUMN_CLASS = "min-w-[25%] ps-1"
 
 type RecordCountTableProps = {
   caption: string

@@ -27,7 +27,7 @@ export function useBackupFormatters(): BackupFormatters {
     formatDateTime: (instant) =>
       joinList([
         formatRelativeDate(toCalendarDate(instant), "weekdayShort"),
-        format(instant, "h:mm a"),
+        format(instant, "h:mm\u00A0a"),
       ]),
     formatRecordCounts,
   }

@@ -35,9 +35,9 @@ export const backup = {
   replace: {
     importTitle: "Import this backup?",
     restoreTitle: "Restore this snapshot?",
-    importColumn: "In the file",
+    importColumn: "Backup",
     restoreColumn: "Snapshot",
-    currentColumn: "This phone",
+    currentColumn: "Now",
     withRecords:
       "It replaces everything in {{shopName}}. Your current records are kept as a snapshot, so you can go back.",
     withoutRecords: "It replaces the shop details and settings on this phone.",

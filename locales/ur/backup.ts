@@ -21,7 +21,7 @@ export const backup = {
   },
   reminder: {
     neverExported: "آپ کے ریکارڈ کا ابھی کوئی بیک اپ نہیں",
-    lastExported: "آخری بیک اپ {{date}} کو بنا تھا",
+    lastExported: "آخری بیک اپ: {{date}}",
     action: "بیک اپ بنائیں",
   },
   export: {
