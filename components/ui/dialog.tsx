@@ -1,4 +1,4 @@
-import { useCallback, useState, type PropsWithChildren, type ReactNode } from "react"
+import { useCallback, useRef, useState, type PropsWithChildren, type ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { Keyboard, ScrollView, StyleSheet, View } from "react-native"
 import Animated from "react-native-reanimated"
@@ -81,6 +81,7 @@ function Dialog({
 /** Renders dialogs in the component tree, because a native modal would cover toasts and sheets. */
 export function DialogProvider({ children }: PropsWithChildren) {
   const [dialog, setDialog] = useState<DialogProps | null>(null)
+  const resolveRef = useRef<DialogProps["onAnswer"]>(null)
 
   const showDialog = useCallback<ShowDialog>((options) => {
     Keyboard.dismiss()
@@ -89,6 +90,9 @@ export function DialogProvider({ children }: PropsWithChildren) {
         setDialog(null)
         resolve(isConfirmed)
       }
+      // A dialog that is still open is replaced, which counts as a cancellation.
+      resolveRef.current?.(false)
+      resolveRef.current = resolve
       setDialog({ ...options, onAnswer })
     })
   }, [])
