@@ -1,9 +1,10 @@
 import { defineScreenshot } from "../define-screenshot"
 import { openFeaturedOrder } from "../demo-steps"
 
-async function openReceiptFromMenu({ t, pressButton }) {
+async function openReceiptFromMenu({ page, t, pressButton }) {
   await pressButton(t("common.moreActions"))
   await pressButton(t("orderDetail.viewReceipt"))
+  await page.getByRole("dialog").waitFor({ state: "detached" })
 }
 
 async function openFeaturedReceipt(app) {
