@@ -81,9 +81,7 @@ describe("the next order number", () => {
     await enterText("Next order number", "12")
     await pressButton("Save profile")
 
-    expect(
-      screen.getByText("#0040 has already been used. Enter a higher number."),
-    ).toBeOnTheScreen()
+    expect(screen.getByText("Must be above your last order, #0040")).toBeOnTheScreen()
   })
 
   it("is unchanged if the confirmation is cancelled", async () => {

@@ -8,14 +8,17 @@ import { Screen, ScrollBody } from "@/components/ui/screen"
 import { TitleBar } from "@/components/ui/title-bar"
 import { Touchable } from "@/components/ui/touchable"
 import fontLicenses from "@/lib/settings/font-licenses.json"
+import { useServices } from "@/providers/services-provider"
 
 type LicenseCardProps = { license: (typeof fontLicenses)[number] }
 
 /** The fonts under one license, then its full text on request. Both stay in English. */
 function LicenseCard({ license }: LicenseCardProps) {
   const [isExpanded, setIsExpanded] = useState(false)
+  // English paragraphs stay on the left in a right-to-left layout.
+  const paragraphAlign = useServices().layoutDirection.isRtl ? "end" : "start"
   return (
-    <ListCard style={{ direction: "ltr" }}>
+    <ListCard>
       {license.fonts.map(({ name, copyright }) => (
         <View key={name} accessible className="py-3">
           <AppText weight="semibold">{name}</AppText>
@@ -37,7 +40,7 @@ function LicenseCard({ license }: LicenseCardProps) {
       {isExpanded && (
         <View className="gap-3 py-4">
           {license.paragraphs.map((paragraph) => (
-            <AppText key={paragraph} variant="label" selectable>
+            <AppText key={paragraph} variant="label" align={paragraphAlign} selectable>
               {paragraph}
             </AppText>
           ))}

@@ -93,11 +93,11 @@ export function SettingsScreen() {
             <>
               <PlanCard />
               <ShopGroup />
-              <PrintingGroup />
             </>
           }
           end={
             <>
+              <PrintingGroup />
               <BackupSettings />
               <AppGroup />
             </>

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native"
-import { View } from "react-native"
 import { ContactButtons } from "@/components/contact/contact-buttons"
 import { useMessageDrafts } from "@/components/contact/use-message-drafts"
 import { AppText } from "@/components/ui/app-text"

@@ -113,7 +113,10 @@ export function ColumnChart({ columns, highlightedIndex, title }: ColumnChartPro
   })
 
   return (
-    <View onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+    <View
+      style={{ opacity: width > 0 ? 1 : 0 }}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+    >
       <View accessible role="img" aria-label={summary}>
         <Plot columns={columns} highlightedIndex={highlightedIndex} columnWidth={columnWidth} />
         <View className="flex-row">

@@ -58,7 +58,8 @@ function PaymentsChart({ period, intervals }: PaymentsChartProps) {
   const [selectedIndex, setSelectedIndex] = useState(intervals.length - 1)
   const columns = intervals.map((interval, index) => ({
     value: interval.amount,
-    axisLabel: formatDisplayDate(interval.startDate, AXIS_DATE_STYLES[period]),
+    // A day and its month are wider than a column, so each takes a line.
+    axisLabel: formatDisplayDate(interval.startDate, AXIS_DATE_STYLES[period]).replace(" ", "\n"),
     description: joinParts([formatDateRange(interval), formatMoney(interval.amount)]),
     onPress: () => setSelectedIndex(index),
   }))
@@ -89,15 +90,15 @@ export function PaymentsCard({ period, range, payments }: PaymentsCardProps) {
   return (
     <Card className="gap-3 p-4">
       <View>
-        <AppText role="heading" variant="label" color="foreground-muted">
-          {t("statistics.payments.title")}
-        </AppText>
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <AppText variant="display" numberOfLines={1} adjustsFontSizeToFit>
-            {formatMoney(total)}
+        <View className="min-h-6 flex-row items-center gap-3">
+          <AppText role="heading" variant="label" color="foreground-muted" className="flex-1">
+            {t("statistics.payments.title")}
           </AppText>
           {changePercent !== null && <ChangeTag changePercent={changePercent} />}
         </View>
+        <AppText variant="display" numberOfLines={1} adjustsFontSizeToFit>
+          {formatMoney(total)}
+        </AppText>
         <AppText variant="label" color="foreground-muted">
           {t("statistics.payments.previous", {
             amount: formatMoney(previousTotal),

@@ -1,6 +1,6 @@
 import { clsx } from "clsx"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
+import { useWindowDimensions, View } from "react-native"
 import { STATUS_STYLES } from "@/components/orders/status-tag"
 import { useOrderListNavigation } from "@/components/orders/use-order-navigation"
 import { AppText } from "@/components/ui/app-text"
@@ -12,6 +12,7 @@ import { StatisticsCard } from "./statistics-card"
 
 // The tiles wrap in pairs, so a narrow screen shows two rows of two.
 const STATUS_PAIRS = [DISPLAY_STATUSES.slice(0, 2), DISPLAY_STATUSES.slice(2)]
+const MIN_PAIR_WIDTH = 156
 
 type StatusCountProps = { status: DisplayStatus; count: number }
 
@@ -26,13 +27,13 @@ function StatusCount({ status, count }: StatusCountProps) {
     <Touchable
       aria-label={`${count} ${label}`}
       onPress={() => showOrdersByStatus(status)}
-      className={clsx("min-w-[72px] grow items-center rounded-input px-1 py-2", backgroundClass)}
+      className={clsx("flex-1 items-center rounded-input px-0.5 py-2", backgroundClass)}
     >
       <Icon name={icon} size={18} color={color} />
-      <AppText variant="subtitle" color={color}>
+      <AppText variant="subtitle" color={color} numberOfLines={1} adjustsFontSizeToFit>
         {count}
       </AppText>
-      <AppText variant="caption" color={color} maxFontSizeMultiplier={1.7}>
+      <AppText variant="caption" color={color} align="center">
         {label}
       </AppText>
     </Touchable>
@@ -43,11 +44,16 @@ type StatusCountsCardProps = { counts: StatusCounts }
 
 export function StatusCountsCard({ counts }: StatusCountsCardProps) {
   const { t } = useTranslation()
+  const { fontScale } = useWindowDimensions()
   return (
     <StatisticsCard title={t("statistics.byStatus")}>
       <View className="flex-row flex-wrap gap-2">
         {STATUS_PAIRS.map((statuses) => (
-          <View key={statuses.join()} className="grow flex-row gap-2">
+          <View
+            key={statuses.join()}
+            className="shrink grow flex-row gap-2"
+            style={{ flexBasis: MIN_PAIR_WIDTH * fontScale }}
+          >
             {statuses.map((status) => (
               <StatusCount key={status} status={status} count={counts[status]} />
             ))}

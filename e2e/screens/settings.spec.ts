@@ -35,7 +35,11 @@ defineScreenshot("settings.restart-prompt", DEMO, async (app) => {
 
 defineScreenshot("business-profile.main", DEMO, openProfile)
 defineScreenshot("business-profile.extreme", { scenario: "extreme" }, openProfile)
-defineScreenshot("business-profile.invalid", DEMO, (app) => saveNextOrderNumber(app, "12"))
+defineScreenshot("business-profile.invalid", DEMO, async (app) => {
+  await saveNextOrderNumber(app, "12")
+  await app.page.getByRole("alert").scrollIntoViewIfNeeded()
+})
+
 defineScreenshot("business-profile.confirm-number", DEMO, (app) =>
   saveNextOrderNumber(app, "#15,422"),
 )

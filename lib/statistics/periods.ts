@@ -15,7 +15,7 @@ export type Period = (typeof PERIODS)[number]
 export type DateRange = { startDate: CalendarDate; endDate: CalendarDate }
 
 /** A period ends today and is divided into intervals, one for each bar of its chart. */
-export const PERIOD_INTERVALS = {
+const PERIOD_INTERVALS = {
   "7_days": { count: 7, unit: "day", dayCount: 1 },
   "30_days": { count: 6, unit: "day", dayCount: 5 },
   "6_months": { count: 6, unit: "month" },

@@ -13,12 +13,12 @@ export const settings = {
     receiptGroup: "Shown on the Dashboard and receipts",
     ordersGroup: "Prices, messages and orders",
     currency: "Currency symbol",
-    currencyHint: "Changes the symbol only. Amounts stay the same.",
+    currencyHint: "Changing it does not convert amounts.",
     callingCode: "Country calling code",
-    callingCodeHint: "Added to local numbers for WhatsApp. Pakistan is 92.",
+    callingCodeHint: "Used for WhatsApp. Pakistan is 92.",
     nextOrderNumber: "Next order number",
-    nextOrderNumberHint: "Set this to carry on from your paper register.",
-    numberIssued: "{{orderNumber}} has already been used. Enter a higher number.",
+    nextOrderNumberHint: "Carry on from your paper register.",
+    numberIssued: "Must be above your last order, {{orderNumber}}",
     confirmNumber: {
       title: "Continue from {{orderNumber}}?",
       message:
@@ -36,5 +36,5 @@ export const settings = {
       "The developer collects no data. Your customers, measurements and payments are kept only on this device.",
   },
   licenses: "Font licences",
-  licensesIntroduction: "Bakhiya’s text and icons use these open-source fonts.",
+  licensesIntroduction: "Bakhiya uses these open-source fonts.",
 }

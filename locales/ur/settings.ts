@@ -5,7 +5,7 @@ export const settings = {
   language: "زبان",
   printingGroup: "پرنٹنگ",
   printer: "پرنٹر",
-  noPrinter: "لگا نہیں",
+  noPrinter: "جڑا نہیں",
   receiptLayout: "رسید کا ڈیزائن",
   appGroup: "ایپ",
   about: "ایپ کے بارے میں",
@@ -15,10 +15,10 @@ export const settings = {
     currency: "کرنسی کی علامت",
     currencyHint: "صرف علامت بدلے گی، رقم وہی رہے گی۔",
     callingCode: "ملک کا فون کوڈ",
-    callingCodeHint: "واٹس ایپ کے لیے مقامی نمبر کے ساتھ لگتا ہے۔ پاکستان کا کوڈ 92 ہے۔",
+    callingCodeHint: "واٹس ایپ کے لیے۔ پاکستان کا کوڈ 92 ہے۔",
     nextOrderNumber: "اگلا آرڈر نمبر",
-    nextOrderNumberHint: "اپنے پرانے رجسٹر کے نمبر سے آگے چلنے کے لیے اسے بدلیں۔",
-    numberIssued: "نمبر {{orderNumber}} استعمال ہو چکا ہے۔ اس سے بڑا نمبر لکھیں۔",
+    nextOrderNumberHint: "اپنے پرانے رجسٹر کے نمبر سے آگے چلیں۔",
+    numberIssued: "آخری آرڈر {{orderNumber}} سے بڑا نمبر لکھیں",
     confirmNumber: {
       title: "نمبر {{orderNumber}} سے آگے چلیں؟",
       message:
@@ -37,5 +37,5 @@ export const settings = {
   },
   licenses: "فونٹ کے لائسنس",
   licensesIntroduction:
-    "بخیہ کی تحریر اور نشانات میں یہ اوپن سورس فونٹ استعمال ہوئے ہیں۔ لائسنس اصل انگریزی میں درج ہیں۔",
+    "بخیہ میں یہ اوپن سورس فونٹ استعمال ہوئے ہیں۔ لائسنس اصل انگریزی میں درج ہیں۔",
 }
