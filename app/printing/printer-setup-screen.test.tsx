@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native"
 import { buildActiveEntitlement } from "@/test/factories"
 import { renderPrinterSetup, returnFromSettings } from "@/test/printer-steps"
-import { pressButton, pressByRole } from "@/test/render-app"
+import { advanceTime, pressButton, pressByRole } from "@/test/render-app"
 
 describe("without a paired printer", () => {
   it("pairs a printer on the free plan", async () => {
@@ -73,6 +73,15 @@ describe("with a paired printer", () => {
     await pressByRole("radio", "80 mm")
 
     expect((await readDocument()).printer.paperWidthMm).toBe(80)
+  })
+
+  it("prints a test page", async () => {
+    const { services } = await renderPrinterSetup()
+
+    await pressButton("Print test page")
+    await advanceTime(100)
+
+    expect(services.printer.getReceivedJobs()).toHaveLength(1)
   })
 
   it("connects on Retry once the printer is switched on", async () => {

@@ -40,13 +40,14 @@ describe("printing", () => {
     expect(printer.getReceivedJobs()).toHaveLength(2)
   })
 
-  it("prints nothing on the free plan", async () => {
-    const { printer } = await printReceipt({
-      entitlement: buildActiveEntitlement({ active: false }),
-    })
+  it("opens the Paywall instead on the free plan", async () => {
+    const entitlement = buildActiveEntitlement({ active: false })
+    const { services } = await renderPrintableOrder({ entitlement })
+
+    await pressButton("Print receipt Pro")
 
     expect(screen.getByRole("button", { name: "Restore purchases" })).toBeOnTheScreen()
-    expect(printer.getReceivedJobs()).toEqual([])
+    expect(services.printer.getReceivedJobs()).toEqual([])
   })
 })
 

@@ -42,7 +42,7 @@ export const printer = {
   yourPrinter: "آپ کا پرنٹر",
   forget: {
     action: "ہٹائیں",
-    title: "{{name}} کو ہٹا دیں؟",
+    title: "کیا {{name}} کو ہٹا دیں؟",
     message: "پرنٹ کرنے سے پہلے آپ کو دوبارہ پرنٹر جوڑنا ہوگا۔",
     confirm: "پرنٹر ہٹائیں",
   },
