@@ -19,6 +19,12 @@ export function isolateText(text: string, language: Language): string {
   return FIRST_STRONG_ISOLATE + text + POP_DIRECTIONAL_ISOLATE
 }
 
+/** Makes an Urdu `text` that starts with an isolated value a right-to-left paragraph. */
+export function markParagraphDirection(text: string, language: Language): string {
+  const needsMark = isRtlLanguage(language) && text.startsWith(FIRST_STRONG_ISOLATE)
+  return needsMark ? RIGHT_TO_LEFT_MARK + text : text
+}
+
 /** Joins `parts` in the reading direction of `language`, whichever script each part is in. */
 export function joinIsolatedParts(
   parts: readonly string[],
@@ -26,5 +32,5 @@ export function joinIsolatedParts(
   language: Language,
 ): string {
   const text = parts.map((part) => isolateText(part, language)).join(separator)
-  return isRtlLanguage(language) ? RIGHT_TO_LEFT_MARK + text : text
+  return markParagraphDirection(text, language)
 }

@@ -1,9 +1,9 @@
 import { toInternationalDigits } from "./phone"
-import { normalizeMultilineText } from "./text"
+import { NO_BREAK_SPACE, normalizeMultilineText } from "./text"
 
-// Bidirectional isolates are removed, because basic phones draw them as boxes.
+// Basic phones draw bidirectional isolates as boxes, and a no-break space halves an SMS's capacity.
 function encodeMessage(text: string): string {
-  return encodeURIComponent(normalizeMultilineText(text))
+  return encodeURIComponent(normalizeMultilineText(text).replaceAll(NO_BREAK_SPACE, " "))
 }
 
 export function createCallUrl(phone: string): string {

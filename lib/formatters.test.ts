@@ -43,6 +43,12 @@ it("isolates a phone number in Urdu", () => {
   expect(urdu.formatPhone("03001234567")).toBe("\u20680300 1234567\u2069")
 })
 
+it("starts an Urdu sentence right to left when its first word is a Latin name", () => {
+  expect(createI18n("ur").t("contact.call", { name: "Ali" })).toBe(
+    "\u200F\u2068Ali\u2069 کو کال کریں",
+  )
+})
+
 it("translates a built-in term", () => {
   expect(urdu.translateTerm("Chest")).toBe("چھاتی")
 })

@@ -6,6 +6,7 @@ import { formatAmount } from "./money"
 import { padOrderNumber } from "./orders/order-number"
 import { groupPhoneDigits } from "./phone"
 import type { BusinessProfile, OrderItem } from "./schema"
+import { NO_BREAK_SPACE } from "./text"
 
 export type DateStyle =
   | "short" // 9 Jan, or 9 Jan 2026 outside the current year
@@ -79,7 +80,8 @@ export function createFormatters({
   }
 
   return {
-    formatMoney: (amount) => isolateText(`${currency} ${formatAmount(amount)}`, language),
+    formatMoney: (amount) =>
+      isolateText(currency + NO_BREAK_SPACE + formatAmount(amount), language),
     formatOrderNumber: (orderNumber) => isolateText(`#${padOrderNumber(orderNumber)}`, language),
     formatPhone: (phone) => isolateText(groupPhoneDigits(phone, callingCode), language),
     formatDisplayDate,

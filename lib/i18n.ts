@@ -1,7 +1,7 @@
 import { createInstance, type i18n } from "i18next"
 import { en } from "@/locales/en"
 import { ur } from "@/locales/ur"
-import { isolateText } from "./bidi"
+import { isolateText, markParagraphDirection } from "./bidi"
 import type { Language } from "./schema"
 
 declare module "i18next" {
@@ -16,7 +16,13 @@ export function createI18n(language: Language): i18n {
     lng: language,
     resources: { en: { translation: en }, ur: { translation: ur } },
     initAsync: false,
+    postProcess: "paragraphDirection",
     interpolation: { escapeValue: true, escape: (value) => isolateText(String(value), language) },
+  })
+  instance.use({
+    type: "postProcessor",
+    name: "paragraphDirection",
+    process: (text: string) => markParagraphDirection(text, language),
   })
   void instance.init()
   return instance
