@@ -15,12 +15,6 @@ export function memoizeByReference<Input extends object, Output>(
   }
 }
 
-export function indexById<Item extends Identified>(items: readonly Item[]): Map<string, Item> {
-  const itemsById = new Map<string, Item>()
-  for (const item of items) itemsById.set(item.id, item)
-  return itemsById
-}
-
 export function groupByKey<Item, Key>(
   items: readonly Item[],
   getKey: (item: Item) => Key,

@@ -1,24 +1,14 @@
-import { compareStrings, findById, groupByKey, indexById, memoizeByReference } from "./collections"
+import { compareStrings, findById, memoizeByReference } from "./collections"
+import { createIncrementalIndex } from "./incremental-index"
 import { calculateBalance } from "./money"
 import type { Customer, MeasurementSet, Order, Payment, ShopDocument } from "./schema"
 
-// Each selector returns the same reference until its collection changes, as zustand requires.
+// Each selector returns the same reference until its records change, as zustand requires.
 
-const NO_RECORDS: readonly never[] = []
-
-export const getCustomersById = memoizeByReference((customers: Customer[]) => indexById(customers))
-
-export const getPaymentsByOrderId = memoizeByReference((payments: Payment[]) =>
-  groupByKey(payments, (payment) => payment.orderId),
-)
-
-const getOrdersByCustomerId = memoizeByReference((orders: Order[]) =>
-  groupByKey(orders, (order) => order.customerId),
-)
-
-const getMeasurementSetsByCustomerId = memoizeByReference((sets: MeasurementSet[]) =>
-  groupByKey(sets, (set) => set.customerId),
-)
+const listCustomersById = createIncrementalIndex((customer: Customer) => customer.id)
+const listOrdersByCustomerId = createIncrementalIndex((order: Order) => order.customerId)
+const listPaymentsByOrderId = createIncrementalIndex((payment: Payment) => payment.orderId)
+const listSetsByCustomerId = createIncrementalIndex((set: MeasurementSet) => set.customerId)
 
 // Reversed before the stable sort, so the later record is first when `takenAt` is equal.
 const sortSetsNewestFirst = memoizeByReference((sets: readonly MeasurementSet[]) =>
@@ -30,21 +20,21 @@ export function selectOrder(document: ShopDocument, orderId: string): Order | un
 }
 
 export function selectCustomer(document: ShopDocument, customerId: string): Customer | undefined {
-  return getCustomersById(document.customers).get(customerId)
+  return listCustomersById(document.customers, customerId)[0]
 }
 
 /** Returns the payments of `orderId` in the order they were recorded. */
 export function selectOrderPayments(document: ShopDocument, orderId: string): readonly Payment[] {
-  return getPaymentsByOrderId(document.payments).get(orderId) ?? NO_RECORDS
+  return listPaymentsByOrderId(document.payments, orderId)
 }
 
 export function selectOrderBalance(document: ShopDocument, order: Order): number {
-  return calculateBalance(order, selectOrderPayments(document, order.id))
+  return calculateBalance(order, listPaymentsByOrderId(document.payments, order.id))
 }
 
 /** Returns the orders of `customerId`, oldest first. */
 export function selectCustomerOrders(document: ShopDocument, customerId: string): readonly Order[] {
-  return getOrdersByCustomerId(document.orders).get(customerId) ?? NO_RECORDS
+  return listOrdersByCustomerId(document.orders, customerId)
 }
 
 /** Returns the measurement sets of `customerId`, newest first. */
@@ -52,8 +42,7 @@ export function selectCustomerMeasurementSets(
   document: ShopDocument,
   customerId: string,
 ): readonly MeasurementSet[] {
-  const sets = getMeasurementSetsByCustomerId(document.measurementSets).get(customerId)
-  return sortSetsNewestFirst(sets ?? NO_RECORDS)
+  return sortSetsNewestFirst(listSetsByCustomerId(document.measurementSets, customerId))
 }
 
 export function selectNextOrderNumber(document: ShopDocument): number {

@@ -1,5 +1,7 @@
 import fc from "fast-check"
+import { selectBalances } from "@/lib/balances"
 import { addCalendarDays } from "@/lib/dates"
+import { calculatePaid, calculateTotal, subtractAmounts } from "@/lib/money"
 import { countOrdersByStatus } from "@/lib/orders/order-status"
 import { ORDER_STATUSES } from "@/lib/schema"
 import { selectOrderBalance } from "@/lib/selectors"
@@ -54,6 +56,8 @@ function assertAfterAnyActions(checkResult) {
   })
   const property = fc.asyncProperty(actionSequence, async (actions) => {
     const { services, shopStore } = await createLoadedShopStore({ document: initialDocument })
+    // As on the Dashboard, so that the incremental indexes see every intermediate document.
+    shopStore.subscribe((state) => selectBalances(state.document))
     for (const [name, input] of actions) await shopStore.getState()[name](input)
     await jest.runAllTimersAsync()
     await checkResult(shopStore.getState().document, services.storage)
@@ -70,6 +74,14 @@ it("has four counts that sum to the order count after any sequence of actions", 
   assertAfterAnyActions(({ orders }) => {
     const { pending, in_progress, completed, overdue } = countOrdersByStatus(orders, TODAY)
     expect(pending + in_progress + completed + overdue).toBe(orders.length)
+  }))
+
+it("has an outstanding total of all items less all payments after any sequence of actions", () =>
+  assertAfterAnyActions((document) => {
+    const total = calculateTotal(document.orders.flatMap((order) => order.items))
+    expect(selectBalances(document).total).toBe(
+      subtractAmounts(total, calculatePaid(document.payments)),
+    )
   }))
 
 it("has unique order numbers after any sequence of actions", () =>

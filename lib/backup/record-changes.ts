@@ -29,6 +29,7 @@ export function isBackupDue(document: ShopDocument, today: CalendarDate): boolea
   const exportDate = getExportDate(document) ?? ""
   const firstRecentDate = addCalendarDays(today, 1 - BACKUP_REMINDER_DAYS)
   const firstRecentDateTime = toLocalDate(firstRecentDate).toISOString()
+  if (exportedAt >= firstRecentDateTime) return false
 
   return (
     hasRecordChange(

@@ -44,8 +44,10 @@ export const listGarmentSuggestions = memoizeByReference(
     )
     for (const order of orders) {
       for (const { garment, unitPrice } of order.items) {
-        const lineCount = (usageByGarment.get(garment)?.lineCount ?? 0) + 1
-        usageByGarment.set(garment, { garment, lastPrice: unitPrice, lineCount })
+        const usage = usageByGarment.get(garment) ?? { garment, lineCount: 0 }
+        usage.lineCount += 1
+        usage.lastPrice = unitPrice
+        usageByGarment.set(garment, usage)
       }
     }
     return [...usageByGarment.values()].sort((first, second) => second.lineCount - first.lineCount)

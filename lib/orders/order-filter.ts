@@ -1,6 +1,7 @@
+import { memoizeByReference } from "../collections"
 import { addCalendarDays, WEEK_LENGTH, type CalendarDate } from "../dates"
 import type { Order, OrderStatus } from "../schema"
-import { getDisplayStatus } from "./order-status"
+import { getDisplayStatus, listOpenOrders, type DisplayStatus } from "./order-status"
 
 export const DUE_FILTERS = ["today", "week", "overdue", "to_collect"] as const
 
@@ -25,20 +26,29 @@ export function addDueFilter(filter: OrderFilter, due: DueFilter): OrderFilter {
   return impliesStatus(due) ? { due } : { ...filter, due }
 }
 
+const listCompletedOrders = memoizeByReference((orders: readonly Order[]) =>
+  orders.filter((order) => order.status === "completed"),
+)
+
+function filterByStatus(
+  orders: readonly Order[],
+  status: DisplayStatus,
+  today: CalendarDate,
+): readonly Order[] {
+  if (status === "completed") return listCompletedOrders(orders)
+  return listOpenOrders(orders).filter((order) => getDisplayStatus(order, today) === status)
+}
+
 export function filterOrders(
   orders: readonly Order[],
   { status, due }: OrderFilter,
   today: CalendarDate,
 ): readonly Order[] {
-  if (due === "overdue")
-    return orders.filter((order) => getDisplayStatus(order, today) === "overdue")
-  if (due === "to_collect")
-    return orders.filter((order) => order.status === "completed" && !order.collectedAt)
-  if (!due)
-    return status ? orders.filter((order) => getDisplayStatus(order, today) === status) : orders
+  if (due === "overdue") return filterByStatus(orders, due, today)
+  if (due === "to_collect") return listCompletedOrders(orders).filter((order) => !order.collectedAt)
+  if (!due) return status ? filterByStatus(orders, status, today) : orders
 
+  const candidates = status ? filterByStatus(orders, status, today) : listOpenOrders(orders)
   const lastDate = due === "today" ? today : addCalendarDays(today, WEEK_LENGTH - 1)
-  return orders
-    .filter((order) => order.dueDate >= today && order.dueDate <= lastDate)
-    .filter((order) => (status ? order.status === status : order.status !== "completed"))
+  return candidates.filter((order) => order.dueDate >= today && order.dueDate <= lastDate)
 }

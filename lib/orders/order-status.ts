@@ -1,3 +1,4 @@
+import { memoizeByReference } from "../collections"
 import type { CalendarDate } from "../dates"
 import type { Order, OrderStatus } from "../schema"
 
@@ -17,9 +18,16 @@ export function getDisplayStatus(order: Order, today: CalendarDate): DisplayStat
   return order.status !== "completed" && order.dueDate < today ? "overdue" : order.status
 }
 
+/** Returns the `orders` that are not completed. In an established shop these are a small share. */
+export const listOpenOrders = memoizeByReference((orders: readonly Order[]): readonly Order[] =>
+  orders.filter((order) => order.status !== "completed"),
+)
+
 /** Counts `orders` by display status. The four counts sum to `orders.length`. */
 export function countOrdersByStatus(orders: readonly Order[], today: CalendarDate): StatusCounts {
-  const counts: StatusCounts = { pending: 0, in_progress: 0, completed: 0, overdue: 0 }
-  for (const order of orders) counts[getDisplayStatus(order, today)] += 1
+  const openOrders = listOpenOrders(orders)
+  const completed = orders.length - openOrders.length
+  const counts: StatusCounts = { pending: 0, in_progress: 0, completed, overdue: 0 }
+  for (const order of openOrders) counts[getDisplayStatus(order, today)] += 1
   return counts
 }

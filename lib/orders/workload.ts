@@ -1,12 +1,10 @@
 import { groupByKey, memoizeByReference } from "../collections"
 import type { CalendarDate } from "../dates"
 import type { Order } from "../schema"
+import { listOpenOrders } from "./order-status"
 
 const getOpenOrdersByDueDate = memoizeByReference((orders: readonly Order[]) =>
-  groupByKey(
-    orders.filter((order) => order.status !== "completed"),
-    (order) => order.dueDate,
-  ),
+  groupByKey(listOpenOrders(orders), (order) => order.dueDate),
 )
 
 /** Returns the `orders` that are due on `date` and not completed. */

@@ -38,7 +38,12 @@ function isChunkUnchanged(
   records: readonly StoredRecord[],
   startIndex: number,
 ): boolean {
-  return chunk.records.every((record, offset) => record === records[startIndex + offset])
+  // An indexed loop, because this visits every record on every save.
+  const chunkRecords = chunk.records
+  for (let offset = 0; offset < chunkRecords.length; offset += 1) {
+    if (chunkRecords[offset] !== records[startIndex + offset]) return false
+  }
+  return true
 }
 
 /** Returns the index after the run of `records` from `startIndex` whose IDs are in `chunk`. */

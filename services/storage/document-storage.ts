@@ -3,7 +3,6 @@ import {
   COLLECTION_NAMES,
   profileSchema,
   shopDocumentSchema,
-  type BusinessProfile,
   type CollectionName,
   type ShopDocument,
 } from "@/lib/schema"
@@ -30,6 +29,9 @@ type Root = v.InferOutput<typeof rootSchema>
 // `shopName` is empty during onboarding.
 const storedProfileSchema = v.object({ ...profileSchema.entries, shopName: v.string() })
 
+/** A stored document, with the blobs that the next save can reuse. */
+type Commit = { document: ShopDocument; root: Root; chunks: Record<CollectionName, Chunk[]> }
+
 export type DocumentStorage = {
   /** Resolves with null if no document was ever saved. Rejects, writing nothing, if it is unreadable. */
   loadDocument(): Promise<ShopDocument | null>
@@ -54,8 +56,7 @@ function mapCollections<Value>(
 }
 
 export function createDocumentStorage(storage: KeyValueStorage): DocumentStorage {
-  let committedChunks = mapCollections<Chunk[]>(() => [])
-  let committedProfile: { blobId: number; value: BusinessProfile } | undefined
+  let lastCommit: Commit | undefined
   let lastBlobId = 0
 
   async function listBlobIds(): Promise<number[]> {
@@ -109,15 +110,15 @@ export function createDocumentStorage(storage: KeyValueStorage): DocumentStorage
     const chunks = mapCollections<Chunk[]>(() => [])
     for (const name of COLLECTION_NAMES) chunks[name] = await readChunks(root[name])
 
-    committedChunks = chunks
-    committedProfile = { blobId: root.profile, value: profile }
-    await removeUnreferencedBlobs(rootId, root)
-
     // Records were validated when they entered the document. Repeating that takes seconds.
     const collections = mapCollections<StoredRecord[]>((name) =>
       chunks[name].flatMap((chunk) => chunk.records),
     )
-    return { ...root, ...(collections as Pick<ShopDocument, CollectionName>), profile }
+    const document = { ...root, ...(collections as Pick<ShopDocument, CollectionName>), profile }
+
+    lastCommit = { document, root, chunks }
+    await removeUnreferencedBlobs(rootId, root)
+    return document
   }
 
   async function saveDocument(document: ShopDocument): Promise<void> {
@@ -132,11 +133,13 @@ export function createDocumentStorage(storage: KeyValueStorage): DocumentStorage
     }
 
     const chunks = mapCollections((name) =>
-      updateChunks(committedChunks[name], document[name], addBlob),
+      lastCommit?.document[name] === document[name]
+        ? lastCommit.chunks[name]
+        : updateChunks(lastCommit?.chunks[name] ?? [], document[name], addBlob),
     )
     const profileId =
-      committedProfile?.value === document.profile
-        ? committedProfile.blobId
+      lastCommit?.document.profile === document.profile
+        ? lastCommit.root.profile
         : addBlob(JSON.stringify(document.profile))
     const root: Root = {
       ...document,
@@ -148,8 +151,7 @@ export function createDocumentStorage(storage: KeyValueStorage): DocumentStorage
     await storage.multiSet(newEntries)
     await storage.setItem(HEAD_KEY, String(rootId))
 
-    committedChunks = chunks
-    committedProfile = { blobId: profileId, value: document.profile }
+    lastCommit = { document, root, chunks }
     await removeUnreferencedBlobs(rootId, root)
   }
 
