@@ -8,4 +8,5 @@ module.exports = {
   version,
   userInterfaceStyle,
   platforms: ["ios", "android", "web"],
+  web: { favicon: require.resolve("../assets/splash-icon.png") },
 }
