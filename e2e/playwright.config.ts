@@ -38,7 +38,7 @@ export default defineConfig({
   webServer: PREVIEW_URL
     ? undefined
     : {
-        command: `npx expo serve dev --port ${PREVIEW_PORT}`,
+        command: `npx expo serve dev/dist --port ${PREVIEW_PORT}`,
         cwd: "..",
         port: PREVIEW_PORT,
         env: { EXPO_OFFLINE: "1" },
