@@ -2,6 +2,7 @@ const colors = require("./lib/colors.json")
 const { version } = require("./package.json")
 
 const APPLICATION_ID = "app.bakhiya"
+const BUILD_NUMBER = 1
 
 /** @type {import("expo/config").ExpoConfig} */
 module.exports = {
@@ -15,11 +16,20 @@ module.exports = {
   icon: "./assets/icon.png",
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: String(BUILD_NUMBER),
     supportsTablet: true,
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: BUILD_NUMBER,
     allowBackup: false,
+    // Declared by the Expo template or by libraries, for features that the app does not use.
+    blockedPermissions: [
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+      "android.hardware.usb.UsbAccessory",
+    ],
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",
       monochromeImage: "./assets/monochrome-icon.png",
@@ -28,6 +38,12 @@ module.exports = {
   },
   plugins: [
     "./plugins/with-async-storage-size",
+    [
+      "./plugins/with-android-accent-color",
+      { light: colors.light.primary, dark: colors.dark.primary },
+    ],
+    // An app built with the iOS 27 SDK aborts at launch without the scene life cycle.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     [
       "react-native-ble-manager",
       {
