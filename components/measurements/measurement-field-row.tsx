@@ -66,8 +66,7 @@ export const MeasurementFieldRow = memo(function MeasurementFieldRow({
             weight="semibold"
             keyboardType="decimal-pad"
             autoFocus={isActive}
-            // Off once focused, or Android selects the typed digits on its next layout.
-            selectTextOnFocus={!isActive}
+            selectTextOnFocus
             submitBehavior="submit"
             onChangeText={onChange}
             onFocus={() => onFocus(fieldIndex)}

@@ -5,7 +5,7 @@ import { CustomerFormSheet } from "@/components/customers/customer-form-sheet"
 import { CustomerSummary } from "@/components/customers/customer-summary"
 import { AppText } from "@/components/ui/app-text"
 import { Button } from "@/components/ui/button"
-import { SearchField } from "@/components/ui/search-field"
+import { SheetSearchField } from "@/components/ui/search-field"
 import { Sheet } from "@/components/ui/sheet"
 import { Touchable } from "@/components/ui/touchable"
 import { sortCustomersByRecency } from "@/lib/customers/recent-customers"
@@ -45,12 +45,7 @@ export function CustomerPickerSheet({ onSelect, onClose }: CustomerPickerSheetPr
 
   return (
     <Sheet isFullHeight title={t("orderEditor.chooseCustomer")} onClose={onClose}>
-      <SearchField
-        autoFocus
-        placeholder={t("orderEditor.searchCustomers")}
-        value={query}
-        onChangeText={setQuery}
-      />
+      <SheetSearchField placeholder={t("orderEditor.searchCustomers")} onChangeText={setQuery} />
       <Button
         variant="soft"
         icon="person-add-outline"

@@ -2,7 +2,7 @@ import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { Button } from "@/components/ui/button"
 import { FieldError } from "@/components/ui/field"
-import { SearchField } from "@/components/ui/search-field"
+import { SheetSearchField } from "@/components/ui/search-field"
 import { Sheet } from "@/components/ui/sheet"
 import type { GarmentSuggestion } from "@/lib/orders/garments"
 import { MAX_LENGTHS } from "@/lib/schema"
@@ -42,12 +42,7 @@ export function GarmentPickerSheet({ suggestions, onSelect, onClose }: GarmentPi
 
   return (
     <Sheet isFullHeight title={t("orderEditor.addGarment")} onClose={onClose}>
-      <SearchField
-        autoFocus
-        placeholder={t("orderEditor.searchGarments")}
-        value={query}
-        onChangeText={setQuery}
-      />
+      <SheetSearchField placeholder={t("orderEditor.searchGarments")} onChangeText={setQuery} />
       {isTooLong && <FieldError message={t("validation.garmentTooLong", MAX_LENGTHS)} />}
       {typedGarment !== "" && !isKnownGarment && !isTooLong && (
         <Button

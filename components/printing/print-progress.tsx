@@ -7,6 +7,7 @@ import { IconCircle } from "@/components/ui/icon-circle"
 import { ProgressBar } from "@/components/ui/progress-bar"
 import { ContentColumn } from "@/components/ui/screen"
 import { TOAST_BOTTOM_OFFSET } from "@/components/ui/toast"
+import { useAnnouncement } from "@/components/ui/use-announcement"
 import type { PrintRequest } from "@/lib/receipt/print-request"
 import { usePrintStore } from "@/providers/print-provider"
 import { useColors } from "@/providers/theme-provider"
@@ -22,6 +23,7 @@ export function PrintProgress({ request }: PrintProgressProps) {
   const jobName = useJobName(request)
   const fraction = usePrintStore((state) => state.progress ?? 0)
   const status = t(fraction === 0 ? "printer.connection.connecting" : "printer.queue.printing")
+  useAnnouncement(status)
 
   return (
     <View

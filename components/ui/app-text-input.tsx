@@ -1,5 +1,5 @@
 import { createContext, useContext, type Ref } from "react"
-import { TextInput, type TextInputProps } from "react-native"
+import { Platform, TextInput, type TextInputProps } from "react-native"
 import { hasArabicScript } from "@/lib/text"
 import { useLanguage } from "@/providers/language-provider"
 import { useServices } from "@/providers/services-provider"
@@ -43,7 +43,8 @@ export function AppTextInput({
     <Input
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors["foreground-muted"]}
-      cursorColor={colors.primary}
+      // Android takes this color from its theme, and would draw this one opaque.
+      selectionColor={Platform.select({ ios: colors.primary })}
       textAlignVertical={inputProps.multiline ? "top" : "center"}
       style={{
         flex: 1,

@@ -5,6 +5,7 @@ import { useLanguage } from "@/providers/language-provider"
 import { useColors, type ColorToken } from "@/providers/theme-provider"
 import {
   getFontStyle,
+  indentNastaliqTitle,
   MAX_FONT_SCALE,
   NASTALIQ_TITLE_STYLE,
   type TextVariant,
@@ -35,10 +36,10 @@ export function AppText({
   const colors = useColors()
   const language = useLanguage()
   const hasUrduText = typeof children === "string" && hasArabicScript(children)
-  const fontStyle =
-    variant === "title" && hasUrduText
-      ? NASTALIQ_TITLE_STYLE
-      : getFontStyle(variant, language === "ur" || hasUrduText, weight)
+  const isNastaliq = hasUrduText && variant === "title"
+  const fontStyle = isNastaliq
+    ? NASTALIQ_TITLE_STYLE
+    : getFontStyle(variant, language === "ur" || hasUrduText, weight)
 
   return (
     <Text
@@ -47,7 +48,7 @@ export function AppText({
       style={[fontStyle, { color: colors[color] }, style]}
       {...textProps}
     >
-      {children}
+      {isNastaliq ? indentNastaliqTitle(children) : children}
     </Text>
   )
 }

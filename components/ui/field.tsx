@@ -3,10 +3,12 @@ import type { PropsWithChildren } from "react"
 import { View } from "react-native"
 import { AppText } from "./app-text"
 import { Icon } from "./icon"
+import { useAnnouncement } from "./use-announcement"
 
 type FieldErrorProps = { message: string | undefined }
 
 export function FieldError({ message }: FieldErrorProps) {
+  useAnnouncement(message)
   if (!message) return null
   return (
     <View accessible role="alert" aria-live="polite" className="flex-row items-center gap-1.5">

@@ -6,6 +6,7 @@ import { Card } from "./card"
 import { Icon, type IconName } from "./icon"
 import { IconCircle } from "./icon-circle"
 import { TONES, type Tone } from "./tones"
+import { useAnnouncement } from "./use-announcement"
 
 type NoticeBannerProps = PropsWithChildren<{
   icon: IconName
@@ -16,6 +17,7 @@ type NoticeBannerProps = PropsWithChildren<{
 /** A tinted one-line message, with an optional action in `children`. */
 export function NoticeBanner({ icon, tone, message, children }: NoticeBannerProps) {
   const { backgroundClass, color } = TONES[tone]
+  useAnnouncement(message)
   return (
     <View
       className={clsx(
@@ -36,6 +38,7 @@ type NoticeCardProps = NoticeBannerProps & { title: string }
 
 /** A card that says what happened, with the action that fixes it in `children`. */
 export function NoticeCard({ icon, tone, title, message, children }: NoticeCardProps) {
+  useAnnouncement(title)
   return (
     <Card className="gap-3 p-5">
       <View className="items-center">

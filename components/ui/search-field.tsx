@@ -1,3 +1,4 @@
+import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { AppTextInput } from "./app-text-input"
@@ -35,5 +36,25 @@ export function SearchField(props: SearchFieldProps) {
         </Touchable>
       )}
     </View>
+  )
+}
+
+/**
+ * A focused `SearchField` that holds its own text. A `Sheet` delivers props one commit late, and a
+ * controlled input would revert each keystroke until then.
+ */
+export function SheetSearchField({
+  placeholder,
+  onChangeText,
+}: Pick<SearchFieldProps, "placeholder" | "onChangeText">) {
+  const [text, setText] = useState("")
+
+  function handleChangeText(newText: string) {
+    setText(newText)
+    onChangeText(newText)
+  }
+
+  return (
+    <SearchField autoFocus placeholder={placeholder} value={text} onChangeText={handleChangeText} />
   )
 }

@@ -29,6 +29,7 @@ export function TextField({
   className,
   onFocus,
   onBlur,
+  selectTextOnFocus,
   ...inputProps
 }: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false)
@@ -44,6 +45,8 @@ export function TextField({
         {prefix !== undefined && <AppText color="foreground-muted">{prefix}</AppText>}
         <AppTextInput
           aria-label={label}
+          // Off once focused, or Android selects the typed text again on its next layout.
+          selectTextOnFocus={selectTextOnFocus && !isFocused}
           onFocus={(event) => {
             setIsFocused(true)
             onFocus?.(event)

@@ -1,5 +1,6 @@
 import { impactAsync, ImpactFeedbackStyle } from "expo-haptics"
 import { AccessibilityInfo, View } from "react-native"
+import { useKeyboardState } from "react-native-keyboard-controller"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message"
 import { useColors } from "@/providers/theme-provider"
@@ -11,6 +12,8 @@ const SHORT_DURATION_MS = 2500
 const LONG_DURATION_MS = 6000
 // Above the tab bar and the floating button.
 export const TOAST_BOTTOM_OFFSET = 148
+// Above a form's footer, which sits on the keyboard.
+const KEYBOARD_OFFSET = 88
 
 const ICONS = {
   success: "checkmark-circle",
@@ -78,12 +81,15 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastOverlay() {
   const insets = useSafeAreaInsets()
+  // The library avoids the keyboard on iOS only.
+  const keyboardHeight = useKeyboardState((state) => state.height)
   return (
     <Toast
       type="app"
       config={TOAST_CONFIG}
       position="bottom"
-      bottomOffset={insets.bottom + TOAST_BOTTOM_OFFSET}
+      avoidKeyboard={false}
+      bottomOffset={Math.max(insets.bottom + TOAST_BOTTOM_OFFSET, keyboardHeight + KEYBOARD_OFFSET)}
     />
   )
 }

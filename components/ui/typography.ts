@@ -9,6 +9,7 @@ import { Vazirmatn_400Regular } from "@expo-google-fonts/vazirmatn/400Regular"
 import { Vazirmatn_500Medium } from "@expo-google-fonts/vazirmatn/500Medium"
 import { Vazirmatn_600SemiBold } from "@expo-google-fonts/vazirmatn/600SemiBold"
 import { Vazirmatn_700Bold } from "@expo-google-fonts/vazirmatn/700Bold"
+import { NO_BREAK_SPACE } from "@/lib/text"
 
 // One family per weight: Android falls back to the system font if `fontWeight` is set.
 export const FONT_ASSETS = {
@@ -62,6 +63,11 @@ export const NASTALIQ_TITLE_STYLE = {
   lineHeight: NASTALIQ_FONT_SIZE * NASTALIQ_LINE_HEIGHT_EM,
   paddingHorizontal: NASTALIQ_OVERHANG,
   marginHorizontal: -NASTALIQ_OVERHANG,
+}
+
+/** Indents `title` by the overhang of an initial kaf or gaf. Android clips text at its padding. */
+export function indentNastaliqTitle(title: string): string {
+  return /^[کگ]/.test(title) ? NO_BREAK_SPACE.repeat(4) + title : title
 }
 
 export function getFontStyle(
