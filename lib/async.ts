@@ -13,3 +13,15 @@ export function enforceTimeout<Value>(
     void promise.then(resolve, reject).finally(() => clearTimeout(timer))
   })
 }
+
+type EnqueueTask = <Result>(task: () => Promise<Result>) => Promise<Result>
+
+/** Returns a function that starts each task after the previous one has settled. */
+export function createTaskQueue(): EnqueueTask {
+  let lastTask: Promise<unknown> = Promise.resolve()
+  return (task) => {
+    const result = lastTask.then(task, task)
+    lastTask = result
+    return result
+  }
+}

@@ -4,9 +4,14 @@ import { hasArabicScript } from "./text"
 const FIRST_STRONG_ISOLATE = "\u2068"
 const POP_DIRECTIONAL_ISOLATE = "\u2069"
 const RIGHT_TO_LEFT_MARK = "\u200F"
+const LEADING_ISOLATE_PATTERN = /^”?\u2068/
 
 export function isRtlLanguage(language: Language): boolean {
   return language === "ur"
+}
+
+export function getLanguageForDirection(isRtl: boolean): Language {
+  return isRtl ? "ur" : "en"
 }
 
 /**
@@ -21,7 +26,7 @@ export function isolateText(text: string, language: Language): string {
 
 /** Makes an Urdu `text` that starts with an isolated value a right-to-left paragraph. */
 export function markParagraphDirection(text: string, language: Language): string {
-  const needsMark = isRtlLanguage(language) && text.startsWith(FIRST_STRONG_ISOLATE)
+  const needsMark = isRtlLanguage(language) && LEADING_ISOLATE_PATTERN.test(text)
   return needsMark ? RIGHT_TO_LEFT_MARK + text : text
 }
 

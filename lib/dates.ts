@@ -7,8 +7,8 @@ export const WEEK_LENGTH = 7
 const CALENDAR_DATE_PATTERN = /^(\d{4})-(\d{2})-(\d{2})$/
 const ISO_TIME_PATTERN = /^T([01]\d|2[0-3]):[0-5]\d:[0-5]\d(\.\d{1,9})?(Z|[+-][01]\d:[0-5]\d)$/
 
-/** Returns the date of `instant` in the device's time zone. */
-export function toCalendarDate(instant: Date): CalendarDate {
+/** Returns the date of `instant`, a Date or an ISO 8601 datetime, in the device's time zone. */
+export function toCalendarDate(instant: Date | string): CalendarDate {
   return formatISO(instant, { representation: "date" })
 }
 

@@ -33,29 +33,20 @@ export function subtractAmounts(minuend: number, subtrahend: number): number {
 
 type PricedItem = Pick<OrderItem, "quantity" | "unitPrice">
 
-function addItemMinorUnits(minorUnits: number, item: PricedItem): number {
-  return minorUnits + item.quantity * toMinorUnits(item.unitPrice)
-}
-
-function addPaymentMinorUnits(minorUnits: number, payment: Payment): number {
-  return minorUnits + toMinorUnits(payment.amount)
+export function calculateLineTotal(item: PricedItem): number {
+  return fromMinorUnits(item.quantity * toMinorUnits(item.unitPrice))
 }
 
 export function calculateTotal(items: readonly PricedItem[]): number {
-  return fromMinorUnits(items.reduce(addItemMinorUnits, 0))
-}
-
-export function calculateLineTotal(item: PricedItem): number {
-  return calculateTotal([item])
+  return sumAmounts(items, calculateLineTotal)
 }
 
 export function calculatePaid(payments: readonly Payment[]): number {
-  return fromMinorUnits(payments.reduce(addPaymentMinorUnits, 0))
+  return sumAmounts(payments, (payment) => payment.amount)
 }
 
 export function calculateBalance(order: Order, orderPayments: readonly Payment[]): number {
-  const totalMinorUnits = order.items.reduce(addItemMinorUnits, 0)
-  return fromMinorUnits(totalMinorUnits - orderPayments.reduce(addPaymentMinorUnits, 0))
+  return subtractAmounts(calculateTotal(order.items), calculatePaid(orderPayments))
 }
 
 /** Formats `amount` as `125,000`, with two decimals only if it has a fractional part. */

@@ -10,7 +10,7 @@ const AMOUNT_PATTERN =
   /^(?=[.,]?\d)(\d*|[1-9]\d{0,2}(?:[, ]\d{3})+|[1-9]\d?(?:,\d{2})+,\d{3})(?:\.(\d{0,2}))?$/
 const DECIMAL_COMMA_PATTERN = /^(\d*),(\d{0,2})$/
 
-/** Returns the non-negative amount that `text` spells, or null if it is invalid or ambiguous. */
+/** Returns the non-negative amount parsed from `text`, or null if it is invalid or ambiguous. */
 export function parseAmount(text: string): number | null {
   const numberText = normalizeNumericText(text)
     .replace(CURRENCY_PREFIX, "")

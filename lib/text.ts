@@ -1,6 +1,6 @@
 export const NO_BREAK_SPACE = "\u00A0"
 
-const FORMAT_CHARACTERS = /\p{Cf}/gu
+export const FORMAT_CHARACTERS = /\p{Cf}/gu
 // Joiners (U+200C, U+200D) are excluded, because Urdu spelling and emoji use them.
 const INVISIBLE_CHARACTERS = /[\u200B\u200E\u200F\u061C\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g
 const ARABIC_SCRIPT = /[\u0600-\u06FF\u0750-\u077F\uFB50-\uFDFF\uFE70-\uFEFC]/

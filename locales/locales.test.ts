@@ -6,23 +6,13 @@ function listEntries(node, path = "") {
   return Object.entries(node).flatMap(([key, child]) => listEntries(child, `${path}.${key}`))
 }
 
-function listKeys(translations) {
-  return listEntries(translations)
-    .map(([key]) => key)
-    .sort()
-}
-
 function getPlaceholdersByKey(translations) {
   return Object.fromEntries(
     listEntries(translations).map(([key, text]) => [key, new Set(text.match(/{{.+?}}/g))]),
   )
 }
 
-it("has the same keys in both languages", () => {
-  expect(listKeys(ur)).toEqual(listKeys(en))
-})
-
-it("has the same placeholders in both languages", () => {
+it("has the same keys and placeholders in both languages", () => {
   expect(getPlaceholdersByKey(ur)).toEqual(getPlaceholdersByKey(en))
 })
 

@@ -104,12 +104,12 @@ describe("importBackup", () => {
     [15422, [1, 2, 3, 15422, 15423]],
   ])("continues at the device's next order number, %i", async (nextOrderNumber, expected) => {
     const stores = await launchShop()
-    const { setNextOrderNumber, createOrder } = stores.shopStore.getState()
+    const { setNextOrderNumber, insertOrder } = stores.shopStore.getState()
     setNextOrderNumber(nextOrderNumber)
 
     await importDocument(stores, olderShop)
-    createOrder(buildOrder({ id: "first" }))
-    createOrder(buildOrder({ id: "second" }))
+    insertOrder(buildOrder({ id: "first" }))
+    insertOrder(buildOrder({ id: "second" }))
 
     expect(stores.shopStore.getState().document.orders.map(({ number }) => number)).toEqual(
       expected,

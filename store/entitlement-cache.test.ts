@@ -1,10 +1,10 @@
 import { waitForMilliseconds } from "@/lib/async"
 import { buildActiveEntitlement, NOW } from "@/test/factories"
+import { createPendingPromise } from "@/test/native-results"
 import {
   buildPlayPurchase,
   buildPlayResult,
   buildTransaction,
-  createPendingPromise,
   createPlayFixture,
   createStoreKitFixture,
 } from "@/test/store-billing.fake"

@@ -50,7 +50,7 @@ export function createPrintStore(
   }
 
   // Each attempt encodes again, so a retry prints the current balance at the current paper width.
-  async function printRequest(
+  async function sendRequest(
     request: PrintRequest,
     encodeRequest: EncodeRequest,
     onProgress: (fraction: number) => void,
@@ -87,9 +87,9 @@ export function createPrintStore(
         if (!request || get().progress !== null || get().failure) return false
 
         set({ progress: 0 })
-        const failure = await printRequest(request, encodeRequest, (progress) => set({ progress }))
-        const isKept = failure !== null && get().requests.includes(request)
-        if (isKept) set({ progress: null, failure })
+        const failure = await sendRequest(request, encodeRequest, (progress) => set({ progress }))
+        const shouldRemainQueued = failure !== null && get().requests.includes(request)
+        if (shouldRemainQueued) set({ progress: null, failure })
         else set({ progress: null, requests: getOtherRequests(request) })
         return failure === null && get().requests.length === 0
       },

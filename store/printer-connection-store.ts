@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from "zustand/vanilla"
+import { createTaskQueue } from "@/lib/async"
 import { selectPaperWidth } from "@/lib/receipt/paper"
 import type { BluetoothState } from "@/services/printing/bluetooth-service"
 import {
@@ -56,14 +57,8 @@ export function createConnectionStore(
   shopStore: ShopStore,
 ): ConnectionStore {
   const getPairedPrinter = () => shopStore.getState().document.printer
-  let lastOperation: Promise<unknown> = Promise.resolve()
-
-  /** Runs `operation` after earlier ones, so that nothing replaces the connection during a job. */
-  function runExclusively<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = lastOperation.then(operation)
-    lastOperation = result
-    return result
-  }
+  // Operations run one at a time, so that nothing replaces the connection during a job.
+  const runExclusively = createTaskQueue()
 
   async function writeBytes(bytes: Uint8Array, onProgress: ProgressListener) {
     for (let offset = 0; offset < bytes.length; offset += WRITE_LENGTH) {

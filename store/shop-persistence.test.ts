@@ -31,7 +31,7 @@ it("does not reuse the number of a deleted order after a restart", async () => {
 
   const restartedStore = createShopStore(services)
   await restartedStore.getState().loadDocument()
-  const result = restartedStore.getState().createOrder(buildOrder({ id: "new-order" }))
+  const result = restartedStore.getState().insertOrder(buildOrder({ id: "new-order" }))
 
   expect(result.document.orders.map((order) => order.number)).toEqual([1, 3])
 })

@@ -1,3 +1,4 @@
+import { createTaskQueue } from "@/lib/async"
 import type { ShopDocument } from "@/lib/schema"
 import { createDocumentStorage } from "@/services/storage/document-storage"
 import type { KeyValueStorage } from "@/services/storage/key-value-storage"
@@ -36,13 +37,7 @@ export function createPersistenceActions(
 ): PersistenceActions {
   const documentStorage = createDocumentStorage(storage)
   let savedDocument: ShopDocument | null = null
-  let lastTask: Promise<unknown> = Promise.resolve()
-
-  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = lastTask.then(task, task)
-    lastTask = result
-    return result
-  }
+  const enqueueTask = createTaskQueue()
 
   async function writeDocument(document: ShopDocument): Promise<boolean> {
     try {

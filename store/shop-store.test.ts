@@ -2,7 +2,7 @@ import fc from "fast-check"
 import { selectBalances } from "@/lib/balances"
 import { addCalendarDays } from "@/lib/dates"
 import { calculatePaid, calculateTotal, subtractAmounts } from "@/lib/money"
-import { countOrdersByStatus } from "@/lib/orders/order-status"
+import { countOrdersByStatus, DISPLAY_STATUSES, getDisplayStatus } from "@/lib/orders/order-status"
 import { ORDER_STATUSES } from "@/lib/schema"
 import { selectOrderBalance } from "@/lib/selectors"
 import {
@@ -31,7 +31,7 @@ const orderFields = { id: orderId, items, dueDate: date }
 const advance = fc.option(fc.record({ amount, method: fc.constant("cash") }), { nil: undefined })
 
 const INPUTS_BY_ACTION = {
-  createOrder: fc.record({ ...orderFields, advance }).map(buildOrder),
+  insertOrder: fc.record({ ...orderFields, advance }).map(buildOrder),
   updateOrder: fc.record({ ...orderFields, customerId: fc.constant("customer-1") }),
   setOrderStatus: fc.record({ orderId, status: fc.constantFrom(...ORDER_STATUSES) }),
   setOrderCollected: fc.record({ orderId, isCollected: fc.boolean() }),
@@ -70,10 +70,13 @@ it("has no negative balance after any sequence of actions", () =>
     expect(document.orders.filter((order) => selectOrderBalance(document, order) < 0)).toEqual([])
   }))
 
-it("has four counts that sum to the order count after any sequence of actions", () =>
+it("counts each order once, under its display status, after any sequence of actions", () =>
   assertAfterAnyActions(({ orders }) => {
-    const { pending, in_progress, completed, overdue } = countOrdersByStatus(orders, TODAY)
-    expect(pending + in_progress + completed + overdue).toBe(orders.length)
+    const counts = countOrdersByStatus(orders, TODAY)
+    const countedStatuses = DISPLAY_STATUSES.flatMap((status) => Array(counts[status]).fill(status))
+    expect(countedStatuses.sort()).toEqual(
+      orders.map((order) => getDisplayStatus(order, TODAY)).sort(),
+    )
   }))
 
 it("has an outstanding total of all items less all payments after any sequence of actions", () =>

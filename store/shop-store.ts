@@ -5,7 +5,7 @@ import { deleteMeasurementSet, saveMeasurementSet } from "@/lib/measurements/mea
 import { deleteTemplate, saveTemplate } from "@/lib/measurements/template-mutations"
 import type { Mutation, MutationContext, MutationResult } from "@/lib/mutation"
 import {
-  createOrder,
+  insertOrder,
   deleteOrder,
   setOrderCollected,
   setOrderProgress,
@@ -38,7 +38,7 @@ type CreateAction = <Input, Refusal>(
 
 function createMutationActions(createAction: CreateAction) {
   return {
-    createOrder: createAction(createOrder),
+    insertOrder: createAction(insertOrder),
     updateOrder: createAction(updateOrder),
     setOrderStatus: createAction(setOrderStatus),
     setOrderProgress: createAction(setOrderProgress),

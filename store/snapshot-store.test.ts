@@ -92,15 +92,22 @@ describe("saveSnapshotIfDue", () => {
     expect(listSnapshotTimes(restartedStores)).toEqual(["2027-01-09T09:00Z"])
   })
 
-  it("keeps the existing snapshot and reports an error if the write fails", async () => {
+  async function failSecondSnapshot() {
     const stores = await launchShop()
     await enterBackground(stores, "2027-01-09T06:00Z")
     stores.services.files.recoveryDirectory.writeFile.mockRejectedValue(new Error("Disk full"))
-
     await editAndEnterBackground(stores, "2027-01-09T09:00Z")
+    return stores
+  }
 
-    expect(listSnapshotTimes(stores)).toEqual(["2027-01-09T06:00Z"])
-    expect(stores.snapshotStore.getState().hasFileError).toBe(true)
+  it("keeps the existing snapshot if the write fails", async () => {
+    expect(listSnapshotTimes(await failSecondSnapshot())).toEqual(["2027-01-09T06:00Z"])
+  })
+
+  it("reports a failed write", async () => {
+    const { snapshotStore } = await failSecondSnapshot()
+
+    expect(snapshotStore.getState().hasFileError).toBe(true)
   })
 })
 

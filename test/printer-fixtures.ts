@@ -9,3 +9,5 @@ export function buildPairedShop(overrides = {}) {
     ...overrides,
   })
 }
+
+export const EVERY_BYTE_VALUE = Uint8Array.from({ length: 256 }, (_, index) => index)

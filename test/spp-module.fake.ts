@@ -1,8 +1,5 @@
+import { createNativeError } from "./native-results"
 const NEARBY_PRINTER = { address: "00:11:22:33:44:55", name: "MTP-II", isImagingDevice: true }
-
-export function createNativeError(code) {
-  return Object.assign(new Error(`The native call was rejected with ${code}`), { code })
-}
 
 /** A fake of the patched `NativeModules.RNBLEPrinter`. */
 export function createFakeSppModule(devices = [NEARBY_PRINTER]) {

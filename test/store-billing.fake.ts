@@ -7,10 +7,6 @@ import { createStoreKitBilling } from "@/services/billing/storekit-billing"
 const MONTHLY_ID = "bakhiya_pro_monthly"
 const YEARLY_ID = "bakhiya_pro_yearly"
 
-export function createPendingPromise() {
-  return new Promise(() => {})
-}
-
 function createEmitter() {
   const listeners = new Set()
   return {

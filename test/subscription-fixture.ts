@@ -38,3 +38,5 @@ export async function startSubscription({
     },
   }
 }
+
+export const SUBSCRIBE_YEARLY = "Subscribe for Rs 4,800 a year"

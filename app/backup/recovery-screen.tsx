@@ -14,6 +14,7 @@ import { ListRow } from "@/components/ui/list-row"
 import { Screen, ScrollBody } from "@/components/ui/screen"
 import { GroupLabel } from "@/components/ui/section-header"
 import { hideToast, showToast } from "@/components/ui/toast"
+import { getLanguageForDirection } from "@/lib/bidi"
 import { useBackupStore, useSnapshotStore } from "@/providers/backup-provider"
 import { useServices } from "@/providers/services-provider"
 import { useShopStore } from "@/providers/shop-provider"
@@ -63,7 +64,7 @@ export function RecoveryScreen() {
 
   // The shop's language is unreadable, but the layout direction that it set is stored separately.
   useLayoutEffect(() => {
-    setLanguage(isRtl ? "ur" : "en")
+    setLanguage(getLanguageForDirection(isRtl))
   }, [isRtl, setLanguage])
 
   // A successful load unmounts this screen, so each load that ends here has failed.

@@ -58,7 +58,9 @@ describe("deleting an order", () => {
 
   it("names its payments first", () => {
     expect(
-      screen.getByText("The order and its 1 payment of Rs 500 will be removed for good."),
+      screen.getByText(
+        "The order and its 1 payment of Rs 500 will be deleted. This cannot be undone.",
+      ),
     ).toBeOnTheScreen()
   })
 

@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native"
+import { RecordList } from "@/components/ui/record-list"
 import * as balances from "@/lib/balances"
 import { buildCustomer, buildDocument, buildOrder } from "@/test/factories"
 import { enterText, openTab, pressButton, pressByRole, renderApp } from "@/test/render-app"
@@ -57,12 +58,16 @@ it("counts on a chip the orders that it lists together with the selected chip", 
   expect(screen.getByRole("checkbox", { name: "This week" })).toHaveTextContent("This week0")
 })
 
-it("switches the sort", async () => {
+it("sorts the newest order first on request", async () => {
   await openOrders()
 
   await pressButton("Sorted by: Due date")
 
-  expect(screen.getByRole("button", { name: "Sorted by: Newest" })).toBeOnTheScreen()
+  // FlashList positions recycled rows absolutely, so the element order is not the visible one.
+  expect(screen.UNSAFE_getByType(RecordList).props.data).toMatchObject([
+    { number: 2 },
+    { number: 1 },
+  ])
 })
 
 describe("with no matching order", () => {

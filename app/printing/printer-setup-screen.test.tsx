@@ -101,13 +101,22 @@ describe("with a paired printer", () => {
     expect(screen.getByText("Bluetooth is off")).toBeOnTheScreen()
   })
 
-  it("forgets and disconnects the printer after confirmation", async () => {
-    const { services, readDocument } = await renderPrinterSetup()
-
+  async function forgetPrinter() {
+    const app = await renderPrinterSetup()
     await pressButton("Forget")
     await pressButton("Forget printer")
+    return app
+  }
+
+  it("forgets the printer after confirmation", async () => {
+    const { readDocument } = await forgetPrinter()
 
     expect((await readDocument()).printer).toBeUndefined()
+  })
+
+  it("disconnects a forgotten printer", async () => {
+    const { services } = await forgetPrinter()
+
     expect(services.printer.getConnectedDeviceId()).toBeNull()
   })
 })

@@ -18,16 +18,20 @@ it("removes a section from the preview when its toggle is turned off", async () 
   expect(screen.queryByText("2 x 1,500")).toBeNull()
 })
 
-it("saves each change without a Save button", async () => {
+it("saves a toggle at once", async () => {
   const { readDocument } = await openLayout()
 
   await pressByRole("switch", "Address")
+
+  expect((await readDocument()).receiptLayout.showAddress).toBe(false)
+})
+
+it("saves the trimmed footer as it is typed", async () => {
+  const { readDocument } = await openLayout()
+
   await enterText("Footer", " Thank you ")
 
-  expect((await readDocument()).receiptLayout).toMatchObject({
-    showAddress: false,
-    footer: "Thank you",
-  })
+  expect((await readDocument()).receiptLayout.footer).toBe("Thank you")
 })
 
 it("says which shop details are missing", async () => {
@@ -37,13 +41,15 @@ it("says which shop details are missing", async () => {
   expect(screen.getByRole("switch", { name: "Address" })).toHaveTextContent("Address")
 })
 
-it("previews and counts the footer as it is typed", async () => {
+it.each([
+  ["preview", "Thank you"],
+  ["character count", "9/120"],
+])("updates the %s as the footer is typed", async (_part, expectedText) => {
   await openLayout()
 
   await enterText("Footer", "Thank you")
 
-  expect(screen.getByText("Thank you")).toBeOnTheScreen()
-  expect(screen.getByText("9/120")).toBeOnTheScreen()
+  expect(screen.getByText(expectedText)).toBeOnTheScreen()
 })
 
 it("refuses a footer of 121 characters", async () => {

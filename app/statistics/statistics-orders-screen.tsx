@@ -45,12 +45,7 @@ export function StatisticsOrdersScreen({
           <AppText variant="label" color="foreground-muted" className="px-5">
             {joinParts([dates, t("statistics.orderCount", { count: orders.length })])}
           </AppText>
-          <OrderList
-            orders={orders}
-            selectedOrderId={undefined}
-            scrollResetKey={route.key}
-            onOpenOrder={openOrder}
-          />
+          <OrderList orders={orders} onOpenOrder={openOrder} />
         </View>
       ) : (
         <ScrollBody>

@@ -92,7 +92,7 @@ describe("Statistics", () => {
     await openStatistics(buildDocument({ orders: [buildOrder({ dueDate: "2027-02-01" })] }))
 
     expect(screen.getByText("No payments in this period")).toBeOnTheScreen()
-    expect(screen.getByText("Nothing is due this week")).toBeOnTheScreen()
+    expect(screen.getByText("Nothing is due in the next 7 days")).toBeOnTheScreen()
   })
 
   it("shows the empty state in a shop with no orders", async () => {

@@ -1,7 +1,7 @@
 import { useMemo, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
-import { useNewOrder } from "@/components/orders/use-order-navigation"
+import { useNewOrder } from "@/components/orders/use-new-order"
 import { LargestBalancesCard } from "@/components/statistics/largest-balances-card"
 import { OrderFigures } from "@/components/statistics/order-figures"
 import { PaymentMethodsCard } from "@/components/statistics/payment-methods-card"

@@ -7,9 +7,9 @@ import {
   pressByRole,
   renderApp,
 } from "@/test/render-app"
+import { SUBSCRIBE_YEARLY } from "@/test/subscription-fixture"
 
 const HEADLINE = "Your order book is full"
-const SUBSCRIBE_YEARLY = "Subscribe for Rs 4,800 a year"
 
 async function openPaywall(billingMode) {
   const app = await renderApp({ document: buildDocument({ orders: buildOrders(15) }), billingMode })

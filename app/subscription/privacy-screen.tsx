@@ -1,5 +1,5 @@
-import { LegalDocument } from "@/components/subscription/legal-document"
+import { LegalPage } from "@/components/subscription/legal-page"
 
 export function PrivacyScreen() {
-  return <LegalDocument name="privacy" icon="shield-checkmark-outline" />
+  return <LegalPage name="privacy" icon="shield-checkmark-outline" />
 }

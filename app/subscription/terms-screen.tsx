@@ -1,5 +1,5 @@
-import { LegalDocument } from "@/components/subscription/legal-document"
+import { LegalPage } from "@/components/subscription/legal-page"
 
 export function TermsScreen() {
-  return <LegalDocument name="terms" icon="document-text-outline" />
+  return <LegalPage name="terms" icon="document-text-outline" />
 }

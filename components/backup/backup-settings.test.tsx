@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native"
 import { serializeBackup } from "@/lib/backup/backup-file"
 import { pickBackupFile, pressAndFinishTask } from "@/test/backup-steps"
 import { buildDocument, buildOrders } from "@/test/factories"
+import { createPendingPromise } from "@/test/native-results"
 import { openTab, pressButton, renderApp } from "@/test/render-app"
 
 function createBackupText(profile = {}) {
@@ -49,7 +50,7 @@ describe("import", () => {
     const { services } = await openSettings()
     services.files.pickFile.mockResolvedValue({
       sizeBytes: 1,
-      readText: () => new Promise(() => {}),
+      readText: () => createPendingPromise(),
     })
 
     await pressAndFinishTask("Import backup")

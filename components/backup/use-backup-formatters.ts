@@ -27,7 +27,9 @@ export function useBackupFormatters(): BackupFormatters {
     formatDateTime: (instant) =>
       joinList([
         formatRelativeDate(toCalendarDate(instant), "weekdayShort"),
-        format(instant, "h:mm\u00A0a"),
+        t(instant.getHours() < 12 ? "common.timeAm" : "common.timePm", {
+          time: format(instant, "h:mm"),
+        }),
       ]),
     formatRecordCounts,
   }

@@ -3,12 +3,13 @@ import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { CustomerMeasurements } from "@/components/measurements/customer-measurements"
-import { useNewOrder } from "@/components/orders/use-order-navigation"
+import { useNewOrder } from "@/components/orders/use-new-order"
 import { AppText } from "@/components/ui/app-text"
 import { Button } from "@/components/ui/button"
 import { Card } from "@/components/ui/card"
 import { IconButton } from "@/components/ui/icon-button"
-import { ScreenFooter } from "@/components/ui/screen"
+import { NO_SCROLL_ANCHOR } from "@/components/ui/record-list"
+import { GUTTER, ScreenFooter } from "@/components/ui/screen"
 import { SectionHeader } from "@/components/ui/section-header"
 import { TitleBar } from "@/components/ui/title-bar"
 import { sortOrders } from "@/lib/orders/order-sort"
@@ -20,7 +21,7 @@ import { CustomerMenu } from "./customer-menu"
 import { CustomerOverview } from "./customer-overview"
 import { OrderHistoryRow } from "./order-history-row"
 
-const LIST_PADDING = { paddingHorizontal: 16, paddingBottom: 16 }
+const LIST_PADDING = { paddingHorizontal: GUTTER, paddingBottom: GUTTER }
 
 type CustomerDetailProps = {
   customer: Customer
@@ -68,7 +69,7 @@ export function CustomerDetail({ customer, onBack }: CustomerDetailProps) {
           data={sortOrders(orders, "newest")}
           keyExtractor={(order) => order.id}
           ListHeaderComponent={header}
-          maintainVisibleContentPosition={{ disabled: true }}
+          maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
           contentContainerStyle={LIST_PADDING}
           renderItem={({ item, index }) => (
             <OrderHistoryRow

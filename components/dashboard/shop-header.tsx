@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
-import { useOrderListNavigation } from "@/components/orders/use-order-navigation"
+import { useOrderListNavigation } from "@/components/orders/use-order-list-navigation"
 import { ShopLogo } from "@/components/settings/shop-logo"
 import { AppText } from "@/components/ui/app-text"
 import { IconButton } from "@/components/ui/icon-button"

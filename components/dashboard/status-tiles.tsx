@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { STATUS_STYLES } from "@/components/orders/status-tag"
-import { useOrderListNavigation } from "@/components/orders/use-order-navigation"
+import { useOrderListNavigation } from "@/components/orders/use-order-list-navigation"
 import { useStatusCounts } from "@/components/orders/use-status-counts"
 import { AppText } from "@/components/ui/app-text"
 import { Card } from "@/components/ui/card"

@@ -3,7 +3,7 @@ import { clsx } from "clsx"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { StatusTag } from "@/components/orders/status-tag"
-import { useOrderListNavigation } from "@/components/orders/use-order-navigation"
+import { useOrderListNavigation } from "@/components/orders/use-order-list-navigation"
 import { AppText } from "@/components/ui/app-text"
 import { ListCard } from "@/components/ui/card"
 import { SectionHeader } from "@/components/ui/section-header"
@@ -21,19 +21,19 @@ import { useToday } from "@/providers/today-provider"
 
 const MAX_ROW_COUNT = 3
 
-type DayLoadProps = { date: CalendarDate; orderCount: number }
+type DueOrderCountProps = { date: CalendarDate; orderCount: number }
 
-function DayLoad({ date, orderCount }: DayLoadProps) {
+function DueOrderCount({ date, orderCount }: DueOrderCountProps) {
   const { t } = useTranslation()
   const { formatRelativeDate } = useFormatters()
-  const loadTone = orderCount > 0 ? "primary" : "neutral"
-  const { backgroundClass, color } = TONES[date === useToday() ? "selected" : loadTone]
+  const countTone = orderCount > 0 ? "primary" : "neutral"
+  const { backgroundClass, color } = TONES[date === useToday() ? "selected" : countTone]
 
   return (
     <View
       accessible
       role="img"
-      aria-label={t("dashboard.dayLoad", {
+      aria-label={t("dashboard.dueCount", {
         date: formatRelativeDate(date, "weekdayLong"),
         orderCount,
       })}
@@ -95,7 +95,11 @@ export function WeekSection() {
       <ListCard>
         <View className="flex-row justify-between py-3">
           {dates.map((date) => (
-            <DayLoad key={date} date={date} orderCount={listOpenOrdersDueOn(orders, date).length} />
+            <DueOrderCount
+              key={date}
+              date={date}
+              orderCount={listOpenOrdersDueOn(orders, date).length}
+            />
           ))}
         </View>
         {dueOrders.slice(0, MAX_ROW_COUNT).map((order) => (

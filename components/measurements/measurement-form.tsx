@@ -114,7 +114,7 @@ export function MeasurementForm({ customer, correctedSet, initialDrafts }: Measu
     else void saveDrafts()
   }
 
-  // Save is under the thumb in the footer, and moves to the title bar while the toolbar is there.
+  // Save is in the footer, and moves to the title bar while the toolbar is there.
   const footer =
     activeFieldIndex === null ? (
       <Button label={t("common.save")} onPress={requestSave} />

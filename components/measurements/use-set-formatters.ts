@@ -27,7 +27,7 @@ export function useSetFormatters(): SetFormatters {
   }
 
   function formatSetDate(set: MeasurementSet): string {
-    return formatDisplayDate(toCalendarDate(new Date(set.takenAt)))
+    return formatDisplayDate(toCalendarDate(set.takenAt))
   }
 
   return {

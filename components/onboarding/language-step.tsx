@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
-import { RestoreOptions, SnapshotOffer } from "@/components/backup/restore-options"
+import { ImportBackupButton } from "@/components/backup/import-backup-button"
+import { SnapshotOffer } from "@/components/backup/snapshot-offer"
 import { LanguageOptions } from "@/components/settings/language-options"
 import { AppLogo } from "@/components/ui/app-logo"
 import { AppText } from "@/components/ui/app-text"
@@ -35,7 +36,7 @@ export function LanguageStep() {
           </AppText>
         </View>
         <LanguageOptions onSelect={setLanguage} />
-        <RestoreOptions />
+        <ImportBackupButton />
       </View>
     </ScrollBody>
   )

@@ -33,7 +33,7 @@ export function OrderDetail({ order, isPane = false }: OrderDetailProps) {
   const { formatDisplayDate, formatOrderNumber } = useFormatters()
   const balance = useShopStore((state) => selectOrderBalance(state.document, order))
   const [isAddingPayment, setIsAddingPayment] = useState(false)
-  const bookedDate = formatDisplayDate(toCalendarDate(new Date(order.createdAt)), "full")
+  const bookedDate = formatDisplayDate(toCalendarDate(order.createdAt), "full")
 
   const footer = (
     <View className="flex-row flex-wrap gap-2">

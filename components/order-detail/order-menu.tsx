@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native"
 import { useTranslation } from "react-i18next"
-import { useNewOrder } from "@/components/orders/use-order-navigation"
+import { useNewOrder } from "@/components/orders/use-new-order"
 import { MenuButton, type SheetAction } from "@/components/ui/action-sheet"
 import { useDialog } from "@/components/ui/dialog"
 import { showToast } from "@/components/ui/toast"

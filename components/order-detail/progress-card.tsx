@@ -33,7 +33,7 @@ function NextAction({ order, balance }: ProgressCardProps) {
   }
   if (!order.collectedAt) return <CollectButton order={order} balance={balance} />
 
-  const date = formatDisplayDate(toCalendarDate(new Date(order.collectedAt)))
+  const date = formatDisplayDate(toCalendarDate(order.collectedAt))
   return (
     <NoticeBanner
       icon="bag-check-outline"

@@ -45,7 +45,7 @@ export function CustomerPickerSheet({ onSelect, onClose }: CustomerPickerSheetPr
 
   return (
     <Sheet isFullHeight title={t("orderEditor.chooseCustomer")} onClose={onClose}>
-      <SheetSearchField placeholder={t("orderEditor.searchCustomers")} onChangeText={setQuery} />
+      <SheetSearchField placeholder={t("customers.searchPlaceholder")} onChangeText={setQuery} />
       <Button
         variant="soft"
         icon="person-add-outline"

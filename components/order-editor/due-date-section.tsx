@@ -46,7 +46,7 @@ function DueDateOption({ date, isSelected, onPress }: DueDateOptionProps) {
         {formatDisplayDate(date)}
       </AppText>
       <AppText variant="caption" align="center" color={captionColor}>
-        {orderCount > 0 ? t("orderEditor.dayLoad", { orderCount }) : t("orderEditor.noneDue")}
+        {orderCount > 0 ? t("orderEditor.dueCount", { orderCount }) : t("orderEditor.noneDue")}
       </AppText>
     </Touchable>
   )

@@ -26,7 +26,7 @@ export function useSaveOrder({
   const showDialog = useDialog()
   const today = useToday()
   const { runWithAccess } = useFeatureGate("create_order")
-  const createOrder = useShopStore((state) => state.createOrder)
+  const insertOrder = useShopStore((state) => state.insertOrder)
   const updateOrder = useShopStore((state) => state.updateOrder)
 
   function showRefusal(fieldName: Parameters<typeof form.setError>[0], message: string) {
@@ -37,7 +37,7 @@ export function useSaveOrder({
     const { advanceAmount, advanceMethod, measurementSnapshot, ...fields } = values
     const input = { ...fields, id: orderId, measurementSnapshot: measurementSnapshot ?? undefined }
     const advance = advanceAmount ? { amount: advanceAmount, method: advanceMethod } : undefined
-    const result = isNewOrder ? createOrder({ ...input, advance }) : updateOrder(input)
+    const result = isNewOrder ? insertOrder({ ...input, advance }) : updateOrder(input)
     if (result.ok) return onSaved()
 
     const { refusal } = result

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next"
 import { FloatingButton } from "@/components/ui/floating-button"
-import { useNewOrder } from "./use-order-navigation"
+import { useNewOrder } from "./use-new-order"
 
 export function NewOrderButton() {
   const { t } = useTranslation()

@@ -6,7 +6,7 @@ import { ScrollBody } from "@/components/ui/screen"
 import type { OrderFilter } from "@/lib/orders/order-filter"
 import { useFormatters } from "@/providers/formatters-provider"
 import { KURTA_ILLUSTRATION, ORDER_BOOK_ILLUSTRATION } from "./order-illustrations"
-import { useNewOrder } from "./use-order-navigation"
+import { useNewOrder } from "./use-new-order"
 
 export function NoOrdersState() {
   const { t } = useTranslation()
@@ -35,7 +35,7 @@ export function NoMatchingOrdersState({ query, filter, onClear }: NoMatchingOrde
   const { joinList } = useFormatters()
 
   const criteria: string[] = []
-  if (query.trim() !== "") criteria.push(`“${query.trim()}”`)
+  if (query.trim() !== "") criteria.push(t("common.quoted", { text: query.trim() }))
   if (filter.status) criteria.push(t(`orders.status.${filter.status}`))
   if (filter.due) criteria.push(t(`orders.dueFilter.${filter.due}`))
 

@@ -9,8 +9,8 @@ import { OrderRow } from "./order-row"
 
 type OrderListProps = {
   orders: readonly Order[]
-  selectedOrderId: string | undefined
-  scrollResetKey: string
+  selectedOrderId?: string
+  scrollResetKey?: string
   onOpenOrder: (orderId: string) => void
 }
 
@@ -42,7 +42,7 @@ export function OrderList({
           order={item}
           isSelected={item.id === selectedOrderId}
           onOpen={onOpenOrder}
-          onBeforeAdvance={animateNextLayout}
+          onBeforeStatusChange={animateNextLayout}
         />
       )}
     />

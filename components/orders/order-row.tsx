@@ -16,20 +16,20 @@ import { DueLabel } from "./due-label"
 import { StatusTag } from "./status-tag"
 import { useOrderProgress } from "./use-order-progress"
 
-const ADVANCE_BUTTON_WIDTH = 94
+const STATUS_BUTTON_WIDTH = 94
 
 type OrderRowProps = {
   order: Order
   isSelected: boolean
   onOpen: (orderId: string) => void
-  onBeforeAdvance: () => void
+  onBeforeStatusChange: () => void
 }
 
 export const OrderRow = memo(function OrderRow({
   order,
   isSelected,
   onOpen,
-  onBeforeAdvance,
+  onBeforeStatusChange,
 }: OrderRowProps) {
   const { t } = useTranslation()
   const { fontScale } = useWindowDimensions()
@@ -41,7 +41,7 @@ export const OrderRow = memo(function OrderRow({
   const balance = useShopStore((state) => selectOrderBalance(state.document, order))
   const orderNumber = formatOrderNumber(order.number)
   const nextStatus = NEXT_STATUS[order.status]
-  const buttonWidth = nextStatus ? ADVANCE_BUTTON_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) : 0
+  const buttonWidth = nextStatus ? STATUS_BUTTON_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) : 0
 
   return (
     <Card>
@@ -77,10 +77,10 @@ export const OrderRow = memo(function OrderRow({
         <Button
           variant="soft"
           size="small"
-          label={t(`orders.advanceTo.${nextStatus}`)}
-          accessibilityLabel={`${t(`orders.advanceTo.${nextStatus}`)} ${orderNumber}`}
+          label={t(`orders.setStatus.${nextStatus}`)}
+          accessibilityLabel={`${t(`orders.setStatus.${nextStatus}`)} ${orderNumber}`}
           onPress={() => {
-            onBeforeAdvance()
+            onBeforeStatusChange()
             changeStatus(order, nextStatus)
           }}
           className="absolute bottom-3 end-3.5"

@@ -11,7 +11,7 @@ type PrintButtonProps = PrintButtonsProps & { kind: "receipt" | "slip"; icon?: I
 
 function PrintButton({ orderId, kind, icon }: PrintButtonProps) {
   const { t } = useTranslation()
-  const { isLocked, printRequest } = usePrint()
+  const { isLocked, requestPrint } = usePrint()
   const request = { kind, orderId }
   const isBusy = usePrintStore(
     ({ requests, failure }) =>
@@ -26,7 +26,7 @@ function PrintButton({ orderId, kind, icon }: PrintButtonProps) {
       icon={icon}
       isBusy={isBusy}
       isLocked={isLocked}
-      onPress={() => printRequest(request)}
+      onPress={() => requestPrint(request)}
       className="grow"
     />
   )

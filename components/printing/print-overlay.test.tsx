@@ -9,7 +9,7 @@ import {
   pressByRole,
 } from "@/test/render-app"
 
-async function printReceipt(options) {
+async function requestReceiptPrint(options) {
   const { services } = await renderPrintableOrder(options)
   await pressButton("Print receipt")
   return services
@@ -25,13 +25,13 @@ describe("printing", () => {
   })
 
   it("shows the progress of the running job", async () => {
-    await printReceipt({ printerMode: "slow" })
+    await requestReceiptPrint({ printerMode: "slow" })
 
     expect(screen.getByRole("progressbar", { name: "Receipt #0001" })).toBeOnTheScreen()
   })
 
   it("prints a slip that was requested during a receipt", async () => {
-    const { printer } = await printReceipt({ printerMode: "slow" })
+    const { printer } = await requestReceiptPrint({ printerMode: "slow" })
 
     await pressButton("Print slip")
     await advanceTime(10_000)
@@ -53,7 +53,7 @@ describe("printing", () => {
 
 describe("a failed job", () => {
   it("is kept while the user moves to another screen", async () => {
-    await printReceipt({ printerMode: "unreachable" })
+    await requestReceiptPrint({ printerMode: "unreachable" })
 
     await pressButton("Back")
     await openTab("Dashboard")
@@ -63,7 +63,7 @@ describe("a failed job", () => {
   })
 
   it("prints once on a double tap on Retry", async () => {
-    const { printer } = await printReceipt({ printerMode: "unreachable" })
+    const { printer } = await requestReceiptPrint({ printerMode: "unreachable" })
     printer.setMode("ready")
 
     await doublePressButton("Retry")
@@ -72,7 +72,7 @@ describe("a failed job", () => {
   })
 
   it("is removed by Discard", async () => {
-    await printReceipt({ printerMode: "unreachable" })
+    await requestReceiptPrint({ printerMode: "unreachable" })
 
     await pressButton("Discard")
 
@@ -90,7 +90,7 @@ describe("a failed job", () => {
   })
 
   it("prints when the user returns with Bluetooth on", async () => {
-    const services = await printReceipt({ printerMode: "off" })
+    const services = await requestReceiptPrint({ printerMode: "off" })
 
     await returnFromSettings(services, "ready")
 
@@ -100,7 +100,7 @@ describe("a failed job", () => {
 
 describe("a job without a paired printer", () => {
   async function printReceiptAndPair() {
-    const services = await printReceipt({ printer: undefined })
+    const services = await requestReceiptPrint({ printer: undefined })
     await pressButton("Search for printers")
     await pressButton("XP-P810")
     return services
@@ -133,7 +133,7 @@ describe("a job without a paired printer", () => {
   })
 
   it("is kept if the user leaves Printer setup without pairing", async () => {
-    await printReceipt({ printer: undefined })
+    await requestReceiptPrint({ printer: undefined })
 
     await pressButton("Back")
 

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next"
 import { useReceiptEncoder } from "@/components/receipt/use-receipt-encoder"
 import { showToast } from "@/components/ui/toast"
 import { usePrintStore } from "@/providers/print-provider"
-import { KeptJobBar } from "./kept-job-bar"
+import { FailedJobBar } from "./failed-job-bar"
 import { PrintProgress } from "./print-progress"
 
 /** Runs the print queue, whose encoder needs a mounted view, and shows the first job's state. */
@@ -25,7 +25,7 @@ export function PrintOverlay() {
   return (
     <>
       {captureSurface}
-      {request && failure && <KeptJobBar request={request} failure={failure} />}
+      {request && failure && <FailedJobBar request={request} failure={failure} />}
       {request && !failure && <PrintProgress request={request} />}
     </>
   )

@@ -13,8 +13,8 @@ type PrinterFailureCardProps = { failure: PrinterFailure; isPaired: boolean }
 export function PrinterFailureCard({ failure, isPaired }: PrinterFailureCardProps) {
   const { t } = useTranslation()
   const notice = useFailureNotice(failure)
-  const { printRequest } = usePrint()
-  const keptRequest = usePrintStore((state) => state.requests[0])
+  const { requestPrint } = usePrint()
+  const queuedRequest = usePrintStore((state) => state.requests[0])
   const findPrinter = useConnectionStore((state) => state.findPrinter)
   const hasDevices = useConnectionStore((state) => state.devices.length > 0)
   // After a failed pairing, the user retries from the device list below the card.
@@ -26,7 +26,7 @@ export function PrinterFailureCard({ failure, isPaired }: PrinterFailureCardProp
       {hasRetryButton && (
         <Button
           label={t("printer.retry")}
-          onPress={isPaired && keptRequest ? () => printRequest(keptRequest) : findPrinter}
+          onPress={isPaired && queuedRequest ? () => requestPrint(queuedRequest) : findPrinter}
         />
       )}
     </NoticeCard>

@@ -30,7 +30,7 @@ export function ScanButton() {
 export function SetupPrintButton() {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const { isLocked, printRequest } = usePrint()
+  const { isLocked, requestPrint } = usePrint()
   const request = usePrintStore((state) => state.requests[0] ?? TEST_PAGE_REQUEST)
   const isPrinting = usePrintStore((state) => state.progress !== null)
   const hasFailure = useConnectionStore((state) => state.failure !== null)
@@ -38,7 +38,7 @@ export function SetupPrintButton() {
   function handlePress() {
     // The screen is no longer focused on the second tap of a double tap.
     if (request.kind !== "test_page" && navigation.isFocused()) navigation.goBack()
-    printRequest(request)
+    requestPrint(request)
   }
 
   return (

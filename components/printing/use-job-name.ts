@@ -9,12 +9,14 @@ import { useShopStore } from "@/providers/shop-provider"
 export function useJobName(request: PrintRequest): string {
   const { t } = useTranslation()
   const { formatOrderNumber, joinParts } = useFormatters()
-  const jobCount = usePrintStore((state) => state.requests.length - 1)
+  const otherJobCount = usePrintStore((state) => state.requests.length - 1)
   const order = useShopStore((state) =>
     request.kind === "test_page" ? undefined : selectOrder(state.document, request.orderId),
   )
 
   const orderNumber = order ? formatOrderNumber(order.number) : ""
   const name = t(`printer.jobs.${request.kind}`, { orderNumber })
-  return jobCount > 0 ? joinParts([name, t("printer.queue.moreJobs", { jobCount })]) : name
+  return otherJobCount > 0
+    ? joinParts([name, t("printer.queue.moreJobs", { otherJobCount })])
+    : name
 }

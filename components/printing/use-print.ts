@@ -7,7 +7,7 @@ import { useShopStoreApi } from "@/providers/shop-provider"
 type PrintAction = {
   isLocked: boolean
   /** Queues `request`, by way of the Paywall and Printer setup where they are needed. */
-  printRequest: (request: PrintRequest) => void
+  requestPrint: (request: PrintRequest) => void
 }
 
 export function usePrint(): PrintAction {
@@ -16,12 +16,12 @@ export function usePrint(): PrintAction {
   const enqueueRequest = usePrintStore((state) => state.enqueueRequest)
   const { isLocked, runWithAccess } = useFeatureGate("print")
 
-  function printRequest(request: PrintRequest) {
+  function requestPrint(request: PrintRequest) {
     runWithAccess(() => {
       enqueueRequest(request)
       if (!shopStore.getState().document.printer) navigation.navigate("PrinterSetup")
     })
   }
 
-  return { isLocked, printRequest }
+  return { isLocked, requestPrint }
 }

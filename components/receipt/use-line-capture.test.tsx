@@ -4,6 +4,7 @@ import { layOutRow } from "@/lib/receipt/row-layout"
 import { ServicesProvider } from "@/providers/services-provider"
 import { createFakeServices } from "@/test/fake-services"
 import { CAPTURED_PNG } from "@/test/images.fake"
+import { createPendingPromise } from "@/test/native-results"
 import { useLineCapture } from "./use-line-capture"
 
 const LINES = layOutRow({ text: "بقایا", value: "Rs 2,800" }, 32, true)
@@ -34,7 +35,7 @@ async function startCapture({ captureView, isSurfaceMounted = true } = {}) {
 }
 
 function createPendingPromise() {
-  return new Promise(() => {})
+  return createPendingPromise()
 }
 
 it("resolves with the captured image", async () => {

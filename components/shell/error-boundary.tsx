@@ -5,6 +5,7 @@ import { Button } from "@/components/ui/button"
 import { EmptyState } from "@/components/ui/empty-state"
 import type { IllustrationPaths } from "@/components/ui/illustration"
 import { Screen, ScrollBody } from "@/components/ui/screen"
+import { getLanguageForDirection } from "@/lib/bidi"
 import { LanguageProvider } from "@/providers/language-provider"
 import { useServices } from "@/providers/services-provider"
 
@@ -36,7 +37,7 @@ function CrashMessage() {
 function CrashScreen() {
   const { isRtl } = useServices().layoutDirection
   return (
-    <LanguageProvider language={isRtl ? "ur" : "en"}>
+    <LanguageProvider language={getLanguageForDirection(isRtl)}>
       <CrashMessage />
     </LanguageProvider>
   )

@@ -4,7 +4,7 @@ import { PAYMENT_METHOD_ICONS } from "@/components/payments/payment-method-picke
 import { IconCircle } from "@/components/ui/icon-circle"
 import type { PaymentStatistics } from "@/lib/statistics/payment-statistics"
 import { useFormatters } from "@/providers/formatters-provider"
-import { ShareRow } from "./share-row"
+import { ProportionRow } from "./proportion-row"
 import { StatisticsCard } from "./statistics-card"
 
 type PaymentMethodsCardProps = { payments: PaymentStatistics }
@@ -19,7 +19,7 @@ export function PaymentMethodsCard({ payments: { byMethod, total } }: PaymentMet
       {byMethod.map(({ method, amount }) => (
         <View key={method} accessible className="flex-row items-center gap-3">
           <IconCircle icon={PAYMENT_METHOD_ICONS[method]} size={34} />
-          <ShareRow
+          <ProportionRow
             label={t(`payments.method.${method}`)}
             value={formatMoney(amount)}
             fraction={amount / total}

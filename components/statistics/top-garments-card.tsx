@@ -7,7 +7,7 @@ import { formatAmount } from "@/lib/money"
 import type { GarmentQuantity } from "@/lib/statistics/order-statistics"
 import type { DateRange } from "@/lib/statistics/periods"
 import { useFormatters } from "@/providers/formatters-provider"
-import { ShareRow } from "./share-row"
+import { ProportionRow } from "./proportion-row"
 import { StatisticsCard } from "./statistics-card"
 
 type TopGarmentsCardProps = { range: DateRange; garments: GarmentQuantity[] }
@@ -29,7 +29,7 @@ export function TopGarmentsCard({ range, garments }: TopGarmentsCardProps) {
           }
           className="flex-row items-center gap-2"
         >
-          <ShareRow
+          <ProportionRow
             label={translateTerm(garment)}
             value={formatAmount(quantity)}
             fraction={quantity / maxQuantity}

@@ -16,7 +16,7 @@ export function ActivePlanCard({ plan, expiresAt }: ActivePlanCardProps) {
   const { formatDisplayDate } = useFormatters()
   const { storeId } = useServices().billing
   const openUrl = useOpenUrl()
-  const date = formatDisplayDate(toCalendarDate(new Date(expiresAt)), "full")
+  const date = formatDisplayDate(toCalendarDate(expiresAt), "full")
 
   return (
     <PlanCardLayout

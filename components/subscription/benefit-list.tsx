@@ -5,7 +5,7 @@ import type { IconName } from "@/components/ui/icon"
 import { IconCircle } from "@/components/ui/icon-circle"
 import type { GatedFeature } from "@/lib/subscription/feature-gate"
 
-const BENEFITS: { feature: GatedFeature; icon: IconName }[] = [
+const PRO_FEATURES: { feature: GatedFeature; icon: IconName }[] = [
   { feature: "create_order", icon: "infinite-outline" },
   { feature: "print", icon: "print-outline" },
   { feature: "custom_template", icon: "body-outline" },
@@ -15,7 +15,7 @@ export function BenefitList() {
   const { t } = useTranslation()
   return (
     <View className="gap-2.5 py-1">
-      {BENEFITS.map(({ feature, icon }) => (
+      {PRO_FEATURES.map(({ feature, icon }) => (
         <View key={feature} accessible className="flex-row items-center gap-3">
           <IconCircle icon={icon} />
           <View className="flex-1">

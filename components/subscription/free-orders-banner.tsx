@@ -6,7 +6,7 @@ import { countRemainingFreeOrders, isNearFreeOrderLimit } from "@/lib/subscripti
 import { useShopStore } from "@/providers/shop-provider"
 import { useIsPro, useSubscriptionStore } from "@/providers/subscription-provider"
 
-/** Counts down the last free orders, so that the limit is no surprise with a customer waiting. */
+/** Shows the remaining free order count once `isNearFreeOrderLimit` is true. */
 export function FreeOrdersBanner() {
   const { t } = useTranslation()
   const navigation = useNavigation()

@@ -14,9 +14,9 @@ type PaywallHeroProps = {
 export function PaywallHero({ feature }: PaywallHeroProps) {
   const { t } = useTranslation()
   const orderCount = useShopStore((state) => state.document.orders.length)
-  const isAboutOrders = feature === undefined || feature === "create_order"
+  const shouldShowOrderUsage = feature === undefined || feature === "create_order"
   const usageKey = orderCount > FREE_ORDER_LIMIT ? "overLimit" : "withinLimit"
-  const explanationKey = isAboutOrders ? usageKey : feature
+  const explanationKey = shouldShowOrderUsage ? usageKey : feature
 
   return (
     <HeroCard className="gap-2.5">
@@ -28,7 +28,7 @@ export function PaywallHero({ feature }: PaywallHeroProps) {
           {t(`subscription.headline.${feature ?? "upgrade"}`)}
         </AppText>
       </View>
-      {isAboutOrders && <UsageMeter orderCount={orderCount} />}
+      {shouldShowOrderUsage && <UsageMeter orderCount={orderCount} />}
       <AppText variant="label" color="hero-muted">
         {t(`subscription.explanation.${explanationKey}`, { orderCount, limit: FREE_ORDER_LIMIT })}
       </AppText>

@@ -2,13 +2,12 @@ import { act } from "@testing-library/react-native"
 import { Button } from "@/components/ui/button"
 import { buildActiveEntitlement, buildDocument } from "@/test/factories"
 import { advanceTime, doublePressButton, pressButton, renderApp } from "@/test/render-app"
+import { SUBSCRIBE_YEARLY } from "@/test/subscription-fixture"
 import { FreeOrdersBanner } from "./free-orders-banner"
 import { useFeatureGate } from "./use-feature-gate"
 
 // The app's own gated actions are idempotent, so a button with a spy action replaces the banner.
 jest.mock("./free-orders-banner", () => ({ FreeOrdersBanner: jest.fn() }))
-
-const SUBSCRIBE_YEARLY = "Subscribe for Rs 4,800 a year"
 
 function GatedButton({ action }) {
   const { runWithAccess } = useFeatureGate("print")

@@ -7,8 +7,6 @@ export type IconName = keyof typeof Ionicons.glyphMap
 const DIRECTIONAL_ICONS = new Set<IconName>([
   "chevron-back",
   "chevron-forward",
-  "arrow-back",
-  "arrow-forward",
   "arrow-undo-outline",
   "trending-up",
   "trending-down",

@@ -3,10 +3,11 @@ import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flas
 import { useEffect, type RefObject } from "react"
 import { View } from "react-native"
 import { FLOATING_BUTTON_CLEARANCE } from "./floating-button"
+import { GUTTER } from "./screen"
 import { useBottomInset } from "./use-bottom-inset"
 
 // By default FlashList follows the first visible row when the rows are reordered.
-const NO_SCROLL_ANCHOR = { disabled: true }
+export const NO_SCROLL_ANCHOR = { disabled: true }
 
 function RowGap() {
   return <View className="h-2.5" />
@@ -35,7 +36,7 @@ export function RecordList<Item>({ listRef, scrollResetKey, ...listProps }: Reco
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={{
-        paddingHorizontal: 16,
+        paddingHorizontal: GUTTER,
         paddingBottom: FLOATING_BUTTON_CLEARANCE + bottomInset,
       }}
       {...listProps}

@@ -10,7 +10,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { FLOATING_BUTTON_CLEARANCE } from "./floating-button"
 import { useBottomInset } from "./use-bottom-inset"
 
-const GUTTER = 16
+export const GUTTER = 16
 const WIDTH_CLASSES = { form: "max-w-form", content: "max-w-content", full: "" }
 
 type ContentWidth = keyof typeof WIDTH_CLASSES

@@ -1,8 +1,7 @@
 import { createBackupText, pickBackupFile, seedRecoveryFiles } from "../backup-steps"
 import { defineScreenshot } from "../define-screenshot"
+import { DEMO, FRESH_INSTALL } from "../scenarios"
 
-const DEMO = { scenario: "demo" }
-const FRESH_INSTALL = { scenario: "empty-storage" }
 const UNREADABLE = { scenario: "unreadable" }
 
 async function pickFileInSettings(app, text = createBackupText(app)) {

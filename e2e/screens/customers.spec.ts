@@ -1,7 +1,7 @@
 import { addCustomer, openFeaturedCustomer } from "../customer-steps"
 import { defineScreenshot } from "../define-screenshot"
+import { DEMO } from "../scenarios"
 
-const DEMO = { scenario: "demo" }
 const NEW_SHOP = { scenario: "new-shop" }
 const EXTREME = { scenario: "extreme" }
 

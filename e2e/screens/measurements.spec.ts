@@ -1,8 +1,7 @@
 import { addCustomer, openFeaturedCustomer } from "../customer-steps"
 import { defineScreenshot } from "../define-screenshot"
 import { openFeaturedOrder, startOrderForRecentCustomer } from "../demo-steps"
-
-const DEMO = { scenario: "demo" }
+import { DEMO } from "../scenarios"
 
 async function startMeasuring(app) {
   await openFeaturedCustomer(app)

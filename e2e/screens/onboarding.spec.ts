@@ -1,6 +1,5 @@
 import { defineScreenshot } from "../define-screenshot"
-
-const FRESH_INSTALL = { scenario: "empty-storage" }
+import { FRESH_INSTALL } from "../scenarios"
 
 defineScreenshot("onboarding-language.main", FRESH_INSTALL)
 

@@ -1,7 +1,6 @@
 import { defineScreenshot } from "../define-screenshot"
 import { startOrderForRecentCustomer } from "../demo-steps"
-
-const DEMO = { scenario: "demo" }
+import { DEMO } from "../scenarios"
 
 async function fillOrder(app) {
   await startOrderForRecentCustomer(app)
@@ -19,7 +18,7 @@ defineScreenshot("customer-picker.main", DEMO, ({ t, pressButton }) =>
 
 defineScreenshot("customer-picker.no-results", DEMO, async ({ t, pressButton, enterText }) => {
   await pressButton(t("orders.newOrder"))
-  await enterText(t("orderEditor.searchCustomers"), "Zubair")
+  await enterText(t("customers.searchPlaceholder"), "Zubair")
 })
 
 defineScreenshot("order-editor.first-customer", { scenario: "new-shop" }, ({ t, pressButton }) =>

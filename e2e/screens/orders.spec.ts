@@ -1,6 +1,5 @@
 import { defineScreenshot } from "../define-screenshot"
-
-const DEMO = { scenario: "demo" }
+import { DEMO } from "../scenarios"
 
 const openOrders = ({ openTab }) => openTab("Orders")
 
@@ -19,7 +18,7 @@ defineScreenshot("orders.no-results", DEMO, async ({ t, openTab, enterText }) =>
 
 defineScreenshot("orders.undo", DEMO, async ({ t, openTab, pressButton }) => {
   await openTab("Orders")
-  await pressButton(new RegExp(`^${t("orders.advanceTo.completed")}`))
+  await pressButton(new RegExp(`^${t("orders.setStatus.completed")}`))
 })
 
 defineScreenshot("orders.save-failed", DEMO, async ({ page, t, openTab, pressButton }) => {
@@ -29,5 +28,5 @@ defineScreenshot("orders.save-failed", DEMO, async ({ page, t, openTab, pressBut
     }
   })
   await openTab("Orders")
-  await pressButton(new RegExp(`^${t("orders.advanceTo.completed")}`))
+  await pressButton(new RegExp(`^${t("orders.setStatus.completed")}`))
 })

@@ -6,12 +6,12 @@ async function openPrinterSetup({ t, openTab, pressButton }) {
   await pressButton(t("printer.title"))
 }
 
-async function startScan(app) {
+async function searchForPrinters(app) {
   await openPrinterSetup(app)
   await app.pressButton(app.t("printer.scan.start"))
 }
 
-async function printReceipt(app) {
+async function requestReceiptPrint(app) {
   await openFeaturedOrder(app)
   await app.pressButton(app.t("printer.print.receipt"))
 }
@@ -21,7 +21,7 @@ async function printWithoutPrinter(app) {
   await app.pressButton(app.t("printer.forget.action"))
   await app.pressButton(app.t("printer.forget.confirm"))
   await app.pressButton(app.t("common.back"))
-  await printReceipt(app)
+  await requestReceiptPrint(app)
 }
 
 defineScreenshot("printer.main", { scenario: "demo" }, openPrinterSetup)
@@ -33,22 +33,26 @@ defineScreenshot(
   { scenario: "demo", printer: "unreachable" },
   openPrinterSetup,
 )
-defineScreenshot("printer.scanning", { scenario: "free", printer: "slow" }, startScan)
-defineScreenshot("printer.results", { scenario: "free" }, startScan)
-defineScreenshot("printer.none-found", { scenario: "free", printer: "unreachable" }, startScan)
+defineScreenshot("printer.scanning", { scenario: "free", printer: "slow" }, searchForPrinters)
+defineScreenshot("printer.results", { scenario: "free" }, searchForPrinters)
+defineScreenshot(
+  "printer.none-found",
+  { scenario: "free", printer: "unreachable" },
+  searchForPrinters,
+)
 
 defineScreenshot("printer.connecting", { scenario: "free", printer: "slow" }, async (app) => {
-  await startScan(app)
+  await searchForPrinters(app)
   await app.pressButton("XP-P810")
 })
 
 defineScreenshot("printer.unsupported", { scenario: "free" }, async (app) => {
-  await startScan(app)
+  await searchForPrinters(app)
   await app.pressButton("Redmi Buds 6")
 })
 
 defineScreenshot("printer.locked", { scenario: "free" }, async (app) => {
-  await startScan(app)
+  await searchForPrinters(app)
   await app.pressButton("MTP-II")
 })
 
@@ -64,21 +68,21 @@ defineScreenshot("printer.job-waiting", { scenario: "demo" }, async (app) => {
 })
 
 defineScreenshot("print-job.main", { scenario: "demo", printer: "slow" }, async (app) => {
-  await printReceipt(app)
+  await requestReceiptPrint(app)
   await app.page.getByText(app.t("printer.queue.printing")).waitFor()
 })
 
 defineScreenshot("print-job.sent", { scenario: "demo" }, async (app) => {
-  await printReceipt(app)
+  await requestReceiptPrint(app)
   await app.page.getByText(app.t("printer.queue.sent")).waitFor()
 })
 
-defineScreenshot("kept-job.main", { scenario: "demo", printer: "unreachable" }, async (app) => {
-  await printReceipt(app)
+defineScreenshot("failed-job.main", { scenario: "demo", printer: "unreachable" }, async (app) => {
+  await requestReceiptPrint(app)
   await app.page.getByText(app.t("printer.failureTitles.unreachable")).waitFor()
 })
 
-defineScreenshot("kept-job.off", { scenario: "demo", printer: "off" }, async (app) => {
+defineScreenshot("failed-job.off", { scenario: "demo", printer: "off" }, async (app) => {
   await app.pressButton(/#\d{4}.*·/)
   await app.pressButton(app.t("printer.print.receipt"))
   await app.pressButton(app.t("printer.print.slip"))
@@ -86,7 +90,7 @@ defineScreenshot("kept-job.off", { scenario: "demo", printer: "off" }, async (ap
   await app.page.getByText(app.t("printer.failureTitles.off")).waitFor()
 })
 
-defineScreenshot("kept-job.no-printer", { scenario: "demo" }, async (app) => {
+defineScreenshot("failed-job.no-printer", { scenario: "demo" }, async (app) => {
   await printWithoutPrinter(app)
   await app.page.getByText(app.t("printer.firstUse.title")).waitFor()
   await app.pressButton(app.t("common.back"))

@@ -1,7 +1,7 @@
 import path from "node:path"
 import { defineScreenshot } from "../define-screenshot"
+import { DEMO } from "../scenarios"
 
-const DEMO = { scenario: "demo" }
 const LOGO_PATH = path.join(__dirname, "../../assets/splash-icon.png")
 
 /** Returns a step that opens Settings and presses the rows labelled by `translationKeys`. */

@@ -1,6 +1,5 @@
 import { defineScreenshot } from "../define-screenshot"
-
-const DEMO = { scenario: "demo" }
+import { DEMO } from "../scenarios"
 
 const openStatistics = ({ openTab }) => openTab("Statistics")
 const openBalances = ({ t, pressButton }) => pressButton(t("dashboard.outstanding"))

@@ -1,6 +1,5 @@
 import { defineScreenshot } from "../define-screenshot"
-
-const DEMO = { scenario: "demo" }
+import { DEMO } from "../scenarios"
 
 async function openTemplates({ t, openTab, pressButton }) {
   await openTab("Settings")

@@ -2,7 +2,7 @@ import { createBuiltInTemplates } from "../measurements/built-in-templates"
 import type { MeasurementSet, MeasurementTemplate, Order, ShopDocument } from "../schema"
 import { selectCustomer, selectOrderBalance } from "../selectors"
 
-// The counter never decreases, so an absurd imported value could not be undone.
+// The counter never decreases, so an out-of-range imported value could not be undone.
 const MAX_ORDER_COUNTER = 9_999_999
 
 function hasUniqueKeys<Item>(items: readonly Item[], getKey: (item: Item) => unknown): boolean {

@@ -19,7 +19,7 @@ export function hasRecordChange(
 }
 
 export function getExportDate({ lastExportedAt }: ShopDocument): CalendarDate | undefined {
-  return lastExportedAt === undefined ? undefined : toCalendarDate(new Date(lastExportedAt))
+  return lastExportedAt === undefined ? undefined : toCalendarDate(lastExportedAt)
 }
 
 /** Returns true if a change made after `lastExportedAt` is at least BACKUP_REMINDER_DAYS old. */

@@ -26,7 +26,7 @@ function hasChangedSinceSnapshot(
   if (!newestSnapshot) return true
   if (USER_EDITED_FIELDS.some((field) => document[field] !== baselineDocument[field])) return true
 
-  // An earlier launch may have ended with changes that the hourly limit held back.
+  // An earlier launch may have ended with changes that SNAPSHOT_INTERVAL_HOURS deferred.
   const snapshotDateTime = newestSnapshot.createdAt.toISOString()
   return (
     COUNTED_COLLECTIONS.some((name) => document[name].length !== newestSnapshot.counts[name]) ||

@@ -27,13 +27,9 @@ export function saveCustomer(
 export function deleteCustomer(
   document: ShopDocument,
   customerId: string,
-): MutationResult<{ reason: "has_orders"; orderNumbers: number[] }> {
-  const orders = selectCustomerOrders(document, customerId)
-  if (orders.length > 0) {
-    return refuseMutation({
-      reason: "has_orders",
-      orderNumbers: orders.map((order) => order.number),
-    })
+): MutationResult<{ reason: "has_orders" }> {
+  if (selectCustomerOrders(document, customerId).length > 0) {
+    return refuseMutation({ reason: "has_orders" })
   }
   return acceptMutation({
     ...document,

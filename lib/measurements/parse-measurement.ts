@@ -39,7 +39,7 @@ export function parseUnitSuffix(text: string): MeasurementUnit | undefined {
   return MEASUREMENT_UNITS.find((unit) => UNIT_SUFFIXES[unit].test(normalizedText))
 }
 
-/** Returns the number from 0 to `MAX_MEASUREMENT` that `text` spells, or null. */
+/** Returns the number from 0 to `MAX_MEASUREMENT` parsed from `text`, or null. */
 export function parseMeasurement(text: string): number | null {
   const unit = parseUnitSuffix(text)
   const normalizedText = normalizeMeasurementText(text)

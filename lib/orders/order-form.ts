@@ -20,7 +20,7 @@ const SUGGESTED_DUE_DAY_OFFSETS = [3, DEFAULT_DUE_DAY_OFFSET, 10, 14]
 
 const priceInputSchema = createAmountInputSchema(orderItemSchema.entries.unitPrice)
 
-/** Returns the quantity that `text` spells, or null if it is not a whole number from 1 to 99. */
+/** Returns the quantity parsed from `text`, or null if it is not a whole number from 1 to 99. */
 export function parseQuantity(text: string): number | null {
   const quantity = parseAmount(text)
   return v.is(orderItemSchema.entries.quantity, quantity) ? quantity : null

@@ -9,7 +9,7 @@ import {
   NOW,
 } from "@/test/factories"
 import {
-  createOrder,
+  insertOrder,
   deleteOrder,
   setOrderCollected,
   setOrderStatus,
@@ -24,18 +24,18 @@ const input = {
   dueDate: "2027-01-16",
 }
 
-describe("createOrder", () => {
+describe("insertOrder", () => {
   const document = buildDocument({ customers: [buildCustomer()], orderCounter: 4 })
 
   it("creates a pending order with the number after the counter", () => {
-    expect(createOrder(document, input, context).document).toMatchObject({
+    expect(insertOrder(document, input, context).document).toMatchObject({
       orderCounter: 5,
       orders: [{ number: 5, status: "pending" }],
     })
   })
 
   it("records the advance as a payment dated today", () => {
-    const result = createOrder(
+    const result = insertOrder(
       document,
       { ...input, advance: { amount: 500, method: "bank" } },
       context,
@@ -47,7 +47,7 @@ describe("createOrder", () => {
   })
 
   it("refuses an advance above the total", () => {
-    const result = createOrder(
+    const result = insertOrder(
       document,
       { ...input, advance: { amount: 1501, method: "cash" } },
       context,
@@ -57,15 +57,15 @@ describe("createOrder", () => {
   })
 
   it("refuses an unknown customer", () => {
-    expect(createOrder(document, { ...input, customerId: "unknown" }, context).refusal).toEqual({
+    expect(insertOrder(document, { ...input, customerId: "unknown" }, context).refusal).toEqual({
       reason: "not_found",
     })
   })
 
   it("changes nothing when the ID is repeated", () => {
-    const { document: firstDocument } = createOrder(document, input, context)
+    const { document: firstDocument } = insertOrder(document, input, context)
 
-    expect(createOrder(firstDocument, input, context).document).toBe(firstDocument)
+    expect(insertOrder(firstDocument, input, context).document).toBe(firstDocument)
   })
 })
 

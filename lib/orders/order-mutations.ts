@@ -45,7 +45,7 @@ function putOrder(
 }
 
 /** Creates an order and its advance payment. A repeated `id`, as from a double tap, is a no-op. */
-export function createOrder(
+export function insertOrder(
   document: ShopDocument,
   { advance, ...input }: NewOrderInput,
   context: MutationContext,

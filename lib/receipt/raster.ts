@@ -15,7 +15,7 @@ function createBlankRaster({ width, height }: ImageSize): Raster {
   return { width, height, bytesPerRow, bytes: new Uint8Array(bytesPerRow * height) }
 }
 
-/** Converts text to dots. Dithering would fray the edges of its letters. */
+/** Converts text to dots. Dithering would add noise to the edges of its letters. */
 export function thresholdImage({ width, height, pixels }: GrayImage): Raster {
   const raster = createBlankRaster({ width, height })
   const { bytes, bytesPerRow } = raster
@@ -28,7 +28,7 @@ export function thresholdImage({ width, height, pixels }: GrayImage): Raster {
   return raster
 }
 
-/** Converts a picture to dots by Floyd–Steinberg error diffusion. */
+/** Converts a grayscale image to dots by Floyd–Steinberg error diffusion. */
 export function ditherImage({ width, height, pixels }: GrayImage): Raster {
   const raster = createBlankRaster({ width, height })
   const { bytes, bytesPerRow } = raster

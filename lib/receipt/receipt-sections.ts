@@ -39,7 +39,7 @@ export function createOrderRows(
   const { formatDisplayDate, formatOrderNumber, formatPhone } = formatters
   const orderNumber = formatOrderNumber(order.number)
   const dueText = t("receipt.paper.due", { date: formatDisplayDate(order.dueDate, "full") })
-  const orderDate = formatDisplayDate(toCalendarDate(new Date(order.createdAt)), "full")
+  const orderDate = formatDisplayDate(toCalendarDate(order.createdAt), "full")
   const customerRow = { text: customer.name, value: formatPhone(customer.phone) }
 
   if (kind === "slip") {

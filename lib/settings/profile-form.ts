@@ -19,7 +19,7 @@ function normalizeCallingCode(text: string): string {
   return removePhonePunctuation(text).replace(/^\+?0*/, "")
 }
 
-/** Returns the integer that `text` spells, such as `#15,422`, or null. */
+/** Returns the integer parsed from `text`, such as `#15,422`, or null. */
 function parseOrderNumber(text: string): number | null {
   const numberText = normalizeNumericText(text).replace(/^# ?| ?#$/, "")
   return ORDER_NUMBER_PATTERN.test(numberText) ? Number(numberText.replace(/[, ]/g, "")) : null

@@ -57,7 +57,7 @@ export const legal = {
       },
       deletion: {
         title: "Deleting your data",
-        body: "You can delete orders, customers and measurements in the app. Copies remain in the automatic snapshots on this device until newer ones replace them. Deleting the app removes its records and snapshots, but not the files you have exported.",
+        body: "You can delete orders, customers and measurements in the app. Copies remain in the automatic snapshots on this device until newer ones replace them. Copies made before an import, a restore or a new shop stay until you delete them under Snapshots in Settings. Deleting the app removes its records and snapshots, but not the files you have exported.",
       },
     },
   },

@@ -20,11 +20,11 @@ export const orderDetail = {
   delete: {
     action: "Delete order",
     title: "Delete order {{orderNumber}}?",
-    message: "The order will be removed for good.",
+    message: "The order will be deleted. This cannot be undone.",
     messageWithPayments_one:
-      "The order and its {{count}} payment of {{amount}} will be removed for good.",
+      "The order and its {{count}} payment of {{amount}} will be deleted. This cannot be undone.",
     messageWithPayments_other:
-      "The order and its {{count}} payments, {{amount}} in all, will be removed for good.",
+      "The order and its {{count}} payments, {{amount}} in all, will be deleted. This cannot be undone.",
     done: "Order deleted",
   },
   missing: {

@@ -26,7 +26,7 @@ export const orders = {
   daysLate_one: "{{count}} day late",
   daysLate_other: "{{count}} days late",
   collected: "Collected",
-  advanceTo: {
+  setStatus: {
     in_progress: "Start",
     completed: "Complete",
   },

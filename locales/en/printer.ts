@@ -13,7 +13,7 @@ export const printer = {
   queue: {
     printing: "Printing…",
     sent: "Sent to the printer",
-    moreJobs: "{{jobCount}} more",
+    moreJobs: "{{otherJobCount}} more",
     waiting: "Waiting to print: {{jobName}}",
     setUp: "Set up",
   },
@@ -68,7 +68,7 @@ export const printer = {
     subscription_required: "Printing needs Bakhiya Pro",
   },
   failureMessages: {
-    off: "Turn on Bluetooth, then come back. We will look for your printer.",
+    off: "Turn on Bluetooth, then come back. Bakhiya will look for your printer.",
     denied: "Allow “{{permissionName}}” for Bakhiya in the phone’s settings, then come back.",
     unreachable: "Check that the printer is on and nearby.",
     interrupted: "Printing stopped partway. Switch the printer off and on, then retry.",

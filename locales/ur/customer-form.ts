@@ -1,6 +1,6 @@
 export const customerForm = {
   newTitle: "نیا گاہک",
-  editTitle: "گاہک تبدیل کریں",
+  editTitle: "گاہک کی معلومات تبدیل کریں",
   name: "نام",
   phone: "فون نمبر",
   notes: "نوٹ (اختیاری)",

@@ -15,7 +15,7 @@ export const customers = {
   },
   noResults: {
     title: "کوئی گاہک نہیں ملا",
-    message: "کوئی نام یا فون نمبر {{query}} سے نہیں ملتا۔",
+    message: "کوئی نام یا فون نمبر ”{{query}}“ سے نہیں ملتا۔",
     action: "سب گاہک دکھائیں",
   },
   noSelection: {

@@ -26,7 +26,7 @@ export const orders = {
   daysLate_one: "{{count}} دن اوپر",
   daysLate_other: "{{count}} دن اوپر",
   collected: "دے دیا",
-  advanceTo: {
+  setStatus: {
     in_progress: "شروع کریں",
     completed: "تیار ہو گیا",
   },

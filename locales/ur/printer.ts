@@ -13,7 +13,7 @@ export const printer = {
   queue: {
     printing: "پرنٹ ہو رہا ہے…",
     sent: "پرنٹر کو بھیج دیا گیا",
-    moreJobs: "{{jobCount}} مزید",
+    moreJobs: "{{otherJobCount}} مزید",
     waiting: "پرنٹ ہونا باقی ہے: {{jobName}}",
     setUp: "پرنٹر جوڑیں",
   },
@@ -75,7 +75,7 @@ export const printer = {
     pairing_failed: "دیکھ لیں کہ پرنٹر آن ہے، پھر اسے دوبارہ جوڑیں۔",
     unsupported: "ایسا بلوٹوتھ رسید پرنٹر منتخب کریں جو ESC/POS پر چلتا ہو۔",
     no_printer: "اسے پرنٹ کرنے کے لیے پرنٹر جوڑیں۔",
-    encoding_failed: "پرنٹر کو کچھ نہیں بھیجا گیا۔ بخیہ کھلا رکھیں اور دوبارہ کوشش کریں۔",
+    encoding_failed: "پرنٹر کو کچھ نہیں بھیجا گیا۔ بخیہ کو کھلا رکھیں اور دوبارہ کوشش کریں۔",
     subscription_required: "آپ کی سبسکرپشن ختم ہو گئی ہے۔ پرنٹ کے لیے اس کی تجدید کریں۔",
   },
 }

@@ -14,7 +14,7 @@ export const receipt = {
     measurements: "ناپ",
     measurement: { in: "{{value}} انچ", cm: "{{value}} سینٹی میٹر" },
     testPage: "ٹیسٹ پرنٹ",
-    rulerHint: "ہندسوں سے پوری ایک لائن بھرنی چاہیے۔ ایسا نہ ہو تو کاغذ کی چوڑائی بدلیں۔",
+    rulerHint: "ہندسوں سے پوری ایک سطر بھرنی چاہیے۔ ایسا نہ ہو تو کاغذ کی چوڑائی بدلیں۔",
   },
   layout: {
     title: "رسید کا ڈیزائن",

@@ -21,7 +21,7 @@ export const statistics = {
   booked: "لکھے گئے آرڈر",
   orderCount_one: "{{count}} آرڈر",
   orderCount_other: "{{count}} آرڈر",
-  completed: "تیار ہونے والے آرڈر",
+  completed: "تیار ہو چکے آرڈر",
   due: "جو آرڈر دینے ہیں",
   onTime: {
     title: "وقت پر تیار",
@@ -32,8 +32,8 @@ export const statistics = {
     title: "سب سے زیادہ سلنے والے",
     empty: "اس مدت میں کوئی آرڈر نہیں لکھا گیا",
   },
-  garmentCount_one: "{{count}} کپڑا",
-  garmentCount_other: "{{count}} کپڑے",
+  garmentCount_one: "{{count}} سوٹ",
+  garmentCount_other: "{{count}} سوٹ",
   asOfToday: "آج کی صورتحال",
   workload: {
     title: "اس ہفتے کا کام",

@@ -16,7 +16,7 @@ export const subscription = {
   slow: "{{store}} کے جواب کا انتظار ہے۔ تھوڑی دیر لگ سکتی ہے۔",
   headline: {
     upgrade: "ہر آرڈر کے لیے جگہ",
-    create_order: "آپ کی آرڈر بک بھر گئی ہے",
+    create_order: "آپ کا رجسٹر بھر گیا ہے",
     custom_template: "اپنے طریقے سے ناپ لیں",
     print: "گاہک کو چھپی ہوئی رسید دیں",
   },

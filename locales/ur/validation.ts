@@ -23,6 +23,6 @@ export const validation = {
   amountTooLarge: "زیادہ سے زیادہ 99,999,999 لکھیں",
   measurementInvalid: "ناپ 0 سے 200 تک لکھیں، جیسے 40 یا 40.5",
   measurementUnitMismatch: "ناپ اسی اکائی میں لکھیں جو خانے میں درج ہے",
-  customerRequired: "گاہک منتخب کریں",
-  itemsRequired: "کم از کم ایک کپڑا شامل کریں",
+  customerRequired: "گاہک چنیں",
+  itemsRequired: "کم از کم ایک لباس شامل کریں",
 }

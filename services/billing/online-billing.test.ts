@@ -52,11 +52,18 @@ describe.each([
     expect(listener).toHaveBeenCalledTimes(1)
   })
 
-  it("reports a regained connection but not a lost one", () => {
+  it("does not report a lost connection", () => {
     const { network, listener } = subscribeListener()
 
     network.setReachable(false)
+
     expect(listener).not.toHaveBeenCalled()
+  })
+
+  it("reports a regained connection", () => {
+    const { network, listener } = subscribeListener()
+
+    network.setReachable(false)
     network.setReachable(true)
 
     expect(listener).toHaveBeenCalledTimes(1)

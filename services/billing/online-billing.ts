@@ -13,7 +13,7 @@ export function createOnlineBilling(
   store: BillingService,
   network: NetworkMonitor,
 ): BillingService {
-  async function callStore<Result>(request: () => Promise<Result>): Promise<Result> {
+  async function runOnlineRequest<Result>(request: () => Promise<Result>): Promise<Result> {
     try {
       const { isInternetReachable } = await enforceQueryTimeout(network.getNetworkStateAsync())
       if (isInternetReachable) return await request()
@@ -24,7 +24,7 @@ export function createOnlineBilling(
   }
 
   async function getPlans(): Promise<PlanPrice[]> {
-    const prices = await callStore(() => store.getPlans())
+    const prices = await runOnlineRequest(() => store.getPlans())
     if (prices.length > 0) return prices
     throw new BillingError("unavailable", `Store ${store.storeId} returned no products`)
   }
@@ -46,9 +46,9 @@ export function createOnlineBilling(
   return {
     storeId: store.storeId,
     getPlans,
-    purchase: (plan) => callStore(() => store.purchase(plan)),
-    restore: () => callStore(() => store.restore()),
-    getEntitlement: () => callStore(() => store.getEntitlement()),
+    purchase: (plan) => runOnlineRequest(() => store.purchase(plan)),
+    restore: () => runOnlineRequest(() => store.restore()),
+    getEntitlement: () => runOnlineRequest(() => store.getEntitlement()),
     subscribeToUpdates,
   }
 }

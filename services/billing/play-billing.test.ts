@@ -1,10 +1,10 @@
 import { waitForMilliseconds } from "@/lib/async"
 import { NOW } from "@/test/factories"
+import { createPendingPromise } from "@/test/native-results"
 import {
   buildPlayOffer,
   buildPlayPurchase,
   buildPlayResult,
-  createPendingPromise,
   createPlayFixture,
 } from "@/test/store-billing.fake"
 

@@ -1,12 +1,9 @@
 import { waitForMilliseconds } from "@/lib/async"
 import { NOW } from "@/test/factories"
+import { createNativeError } from "@/test/native-results"
 import { buildTransaction, createStoreKitFixture } from "@/test/store-billing.fake"
 
 const PAST_TIME = Date.parse("2026-12-30T06:00:00.000Z")
-
-function createNativeError(code) {
-  return Object.assign(new Error("Injected StoreKit failure"), { code })
-}
 
 beforeEach(() => {
   jest.useFakeTimers({ now: NOW })

@@ -1,8 +1,8 @@
 import { buildPeripheral, installFakeBleManager } from "@/test/ble-manager.fake"
+import { EVERY_BYTE_VALUE } from "@/test/printer-fixtures"
 import { runTimersUntilSettled } from "@/test/run-timers"
 import { createBleTransport } from "./ble-transport"
 
-const EVERY_BYTE_VALUE = Uint8Array.from({ length: 256 }, (_, index) => index)
 const UNACKNOWLEDGED_PROPERTIES = { WriteWithoutResponse: "WriteWithoutResponse" }
 
 function buildPrinter(service, characteristic, properties = { Write: "Write" }) {

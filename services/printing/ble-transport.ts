@@ -1,6 +1,6 @@
 import BleManager, { type Peripheral } from "react-native-ble-manager"
 import { waitForMilliseconds } from "@/lib/async"
-import { limitNativeCall } from "./native-timeout"
+import { enforceNativeTimeout } from "./native-timeout"
 import { PrinterError, type PrinterDevice, type PrinterTransport } from "./printer-transport"
 
 const SCAN_DURATION_MS = 6000
@@ -76,7 +76,7 @@ export function createBleTransport(): PrinterTransport {
     peripheralId = null
     channel = null
     // The library rejects for a peripheral that it no longer knows, which is then disconnected.
-    await limitNativeCall("disconnect", CALL_TIMEOUT_MS, call).catch(() => {})
+    await enforceNativeTimeout("disconnect", CALL_TIMEOUT_MS, call).catch(() => {})
   }
 
   async function disconnectAndRethrow(error: unknown): Promise<never> {
@@ -91,11 +91,11 @@ export function createBleTransport(): PrinterTransport {
       let devices: PrinterDevice[] = []
       // Many printers advertise no service, so the scan has no service filter.
       const scanCall = BleManager.scan({ seconds: SCAN_DURATION_MS / 1000 })
-      await limitNativeCall("scan", CALL_TIMEOUT_MS, scanCall)
+      await enforceNativeTimeout("scan", CALL_TIMEOUT_MS, scanCall)
       for (let elapsedMs = 0; elapsedMs < SCAN_DURATION_MS; elapsedMs += SCAN_UPDATE_INTERVAL_MS) {
         await waitForMilliseconds(SCAN_UPDATE_INTERVAL_MS)
         const listCall = BleManager.getDiscoveredPeripherals()
-        devices = toPrinterDevices(await limitNativeCall("scan", CALL_TIMEOUT_MS, listCall))
+        devices = toPrinterDevices(await enforceNativeTimeout("scan", CALL_TIMEOUT_MS, listCall))
         onUpdate?.(devices)
       }
       return devices
@@ -105,9 +105,11 @@ export function createBleTransport(): PrinterTransport {
       if (id !== peripheralId) await disconnect()
       peripheralId = id
       // Core Bluetooth keeps trying to connect until `disconnect` cancels the attempt.
-      channel = await limitNativeCall("connect", CONNECT_TIMEOUT_MS, openWriteChannel(id)).catch(
-        disconnectAndRethrow,
-      )
+      channel = await enforceNativeTimeout(
+        "connect",
+        CONNECT_TIMEOUT_MS,
+        openWriteChannel(id),
+      ).catch(disconnectAndRethrow)
     },
 
     // Chunks that the library splits itself stay queued after a disconnect and corrupt a retry.
@@ -116,7 +118,7 @@ export function createBleTransport(): PrinterTransport {
       const { chunkLength, writeChunk } = channel
       for (let offset = 0; offset < bytes.length; offset += chunkLength) {
         const call = writeChunk(Array.from(bytes.subarray(offset, offset + chunkLength)))
-        await limitNativeCall("write", CALL_TIMEOUT_MS, call).catch(disconnectAndRethrow)
+        await enforceNativeTimeout("write", CALL_TIMEOUT_MS, call).catch(disconnectAndRethrow)
       }
     },
   }

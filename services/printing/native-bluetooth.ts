@@ -2,7 +2,7 @@ import { PermissionsAndroid, Platform, type Permission } from "react-native"
 import BleManager, { BleState } from "react-native-ble-manager"
 import { waitForMilliseconds } from "@/lib/async"
 import type { BluetoothService, BluetoothState } from "./bluetooth-service"
-import { limitNativeCall } from "./native-timeout"
+import { enforceNativeTimeout } from "./native-timeout"
 
 const NEARBY_DEVICES_API_LEVEL = 31
 const CALL_TIMEOUT_MS = 5000
@@ -25,7 +25,7 @@ function getPermissionName(): PermissionName {
 
 async function waitForStableState(): Promise<BleState> {
   for (let elapsedMs = 0; elapsedMs < STATE_TIMEOUT_MS; elapsedMs += POLL_INTERVAL_MS) {
-    const state = await limitNativeCall("checkState", CALL_TIMEOUT_MS, BleManager.checkState())
+    const state = await enforceNativeTimeout("checkState", CALL_TIMEOUT_MS, BleManager.checkState())
     if (!TRANSIENT_STATES.includes(state)) return state
     await waitForMilliseconds(POLL_INTERVAL_MS)
   }
@@ -45,7 +45,7 @@ export function createNativeBluetoothService(): BluetoothService {
 
     // On iOS, `start` raises the permission prompt, so it is deferred until the first use.
     startPromise ??= BleManager.start({ showAlert: false })
-    const state = await limitNativeCall("start", CALL_TIMEOUT_MS, startPromise)
+    const state = await enforceNativeTimeout("start", CALL_TIMEOUT_MS, startPromise)
       .then(waitForStableState)
       .catch(() => BleState.Unsupported)
     if (state === BleState.Unauthorized) return "denied"

@@ -2,7 +2,7 @@ import { enforceTimeout } from "@/lib/async"
 import { PrinterError } from "./printer-transport"
 
 /** Settles as the native `call` does, or rejects with `unreachable` after `timeoutMs`. */
-export function limitNativeCall<Value>(
+export function enforceNativeTimeout<Value>(
   operationName: string,
   timeoutMs: number,
   call: Promise<Value>,

@@ -1,10 +1,11 @@
 import { DeviceEventEmitter } from "react-native"
+import { createNativeError, createPendingPromise } from "@/test/native-results"
+import { EVERY_BYTE_VALUE } from "@/test/printer-fixtures"
 import { runTimersUntilSettled } from "@/test/run-timers"
-import { createFakeSppModule, createNativeError } from "@/test/spp-module.fake"
+import { createFakeSppModule } from "@/test/spp-module.fake"
 import { createSppTransport } from "./spp-transport"
 
 const ADDRESS = "00:11:22:33:44:55"
-const EVERY_BYTE_VALUE = Uint8Array.from({ length: 256 }, (_, index) => index)
 
 function createTransport(devices) {
   const nativeModule = createFakeSppModule(devices)
@@ -109,7 +110,7 @@ describe("write", () => {
 
   it("closes the socket after a timeout", async () => {
     const { nativeModule, transport } = await createConnectedTransport()
-    nativeModule.writeBytes.mockReturnValue(new Promise(() => {}))
+    nativeModule.writeBytes.mockReturnValue(createPendingPromise())
 
     await runTimersUntilSettled(transport.write(EVERY_BYTE_VALUE).catch(() => {}))
 
@@ -124,7 +125,7 @@ it.each([
   ["writeBytes", (transport) => transport.write(EVERY_BYTE_VALUE)],
 ])("rejects with unreachable if %s never settles", async (methodName, callTransport) => {
   const { nativeModule, transport } = createTransport()
-  nativeModule[methodName].mockReturnValue(new Promise(() => {}))
+  nativeModule[methodName].mockReturnValue(createPendingPromise())
 
   await expect(runTimersUntilSettled(callTransport(transport))).rejects.toMatchObject({
     failure: "unreachable",

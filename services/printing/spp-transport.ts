@@ -1,7 +1,7 @@
 import { fromByteArray } from "base64-js"
 import { DeviceEventEmitter } from "react-native"
 import { waitForMilliseconds } from "@/lib/async"
-import { limitNativeCall } from "./native-timeout"
+import { enforceNativeTimeout } from "./native-timeout"
 import {
   PrinterError,
   type PrinterDevice,
@@ -68,7 +68,7 @@ export function createSppTransport(nativeModule: SppModule): PrinterTransport {
         onUpdate?.(toPrinterDevices(devices)),
       )
       const call = nativeModule.discoverDevices(SCAN_DURATION_MS)
-      return limitNativeCall("scan", SCAN_DURATION_MS + CALL_TIMEOUT_MS, call)
+      return enforceNativeTimeout("scan", SCAN_DURATION_MS + CALL_TIMEOUT_MS, call)
         .then(toPrinterDevices, throwPrinterError)
         .finally(() => subscription.remove())
     },
@@ -77,14 +77,16 @@ export function createSppTransport(nativeModule: SppModule): PrinterTransport {
       // `connectDevice` replaces the socket, which would cut the previous job short.
       await flushDelay
       const pairCall = nativeModule.pairDevice(id, PAIRING_DURATION_MS)
-      await limitNativeCall("pair", PAIRING_DURATION_MS + CALL_TIMEOUT_MS, pairCall)
-        .then(() => limitNativeCall("connect", CONNECT_TIMEOUT_MS, nativeModule.connectDevice(id)))
+      await enforceNativeTimeout("pair", PAIRING_DURATION_MS + CALL_TIMEOUT_MS, pairCall)
+        .then(() =>
+          enforceNativeTimeout("connect", CONNECT_TIMEOUT_MS, nativeModule.connectDevice(id)),
+        )
         .catch(closeAndThrow)
     },
 
     async write(bytes) {
       const call = nativeModule.writeBytes(fromByteArray(bytes))
-      await limitNativeCall("write", CALL_TIMEOUT_MS, call).catch(closeAndThrow)
+      await enforceNativeTimeout("write", CALL_TIMEOUT_MS, call).catch(closeAndThrow)
       flushDelay = waitForMilliseconds(FLUSH_DURATION_MS)
       // A printer without flow control drops bytes that arrive faster than it prints.
       await waitForMilliseconds(Math.ceil(bytes.length / BYTES_PER_MS))

@@ -2,7 +2,7 @@ import { View } from "react-native"
 import { AppText } from "@/components/ui/app-text"
 import { ProgressBar } from "@/components/ui/progress-bar"
 
-type ShareRowProps = {
+type ProportionRowProps = {
   label: string
   value: string
   /** From 0 to 1. */
@@ -10,7 +10,7 @@ type ShareRowProps = {
 }
 
 /** A label and its value above a proportional bar. It fills the row that contains it. */
-export function ShareRow({ label, value, fraction }: ShareRowProps) {
+export function ProportionRow({ label, value, fraction }: ProportionRowProps) {
   return (
     <View className="flex-1 gap-1.5">
       <View className="flex-row items-end gap-3">

@@ -18,11 +18,11 @@ import { useFailureNotice } from "./use-failure-notice"
 import { useJobName } from "./use-job-name"
 import { usePrint } from "./use-print"
 
-type KeptJobProps = { request: PrintRequest; failure: PrintFailure }
+type FailedJobProps = { request: PrintRequest; failure: PrintFailure }
 
-function KeptJobActions({ request, failure }: KeptJobProps) {
+function FailedJobActions({ request, failure }: FailedJobProps) {
   const { t } = useTranslation()
-  const { isLocked, printRequest } = usePrint()
+  const { isLocked, requestPrint } = usePrint()
   const discardRequest = usePrintStore((state) => state.discardRequest)
 
   return (
@@ -40,7 +40,7 @@ function KeptJobActions({ request, failure }: KeptJobProps) {
           label={t(failure === "no_printer" ? "printer.queue.setUp" : "printer.retry")}
           size="small"
           isLocked={isLocked}
-          onPress={() => printRequest(request)}
+          onPress={() => requestPrint(request)}
         />
       )}
     </View>
@@ -48,7 +48,7 @@ function KeptJobActions({ request, failure }: KeptJobProps) {
 }
 
 /** A failed job. It takes space above the navigator, so it covers no control of any screen. */
-export function KeptJobBar({ request, failure }: KeptJobProps) {
+export function FailedJobBar({ request, failure }: FailedJobProps) {
   const { top, left, right } = useSafeAreaInsets()
   const { icon, tone, title, message } = useFailureNotice(failure)
   const jobName = useJobName(request)
@@ -93,7 +93,7 @@ export function KeptJobBar({ request, failure }: KeptJobProps) {
           <AppText variant="label" className="grow basis-44">
             {message}
           </AppText>
-          <KeptJobActions request={request} failure={failure} />
+          <FailedJobActions request={request} failure={failure} />
         </View>
       </ScrollView>
     </View>

@@ -10,9 +10,9 @@ import { OFFLINE_GRACE_DAYS } from "@/lib/subscription/entitlement"
 import { FREE_ORDER_LIMIT } from "@/lib/subscription/feature-gate"
 import { useStoreName } from "./use-store-name"
 
-type LegalDocumentProps = { name: "terms" | "privacy"; icon: IconName }
+type LegalPageProps = { name: "terms" | "privacy"; icon: IconName }
 
-export function LegalDocument({ name, icon }: LegalDocumentProps) {
+export function LegalPage({ name, icon }: LegalPageProps) {
   const { t } = useTranslation()
   const sections = t(`legal.${name}.sections`, {
     returnObjects: true,

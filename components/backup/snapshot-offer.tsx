@@ -6,7 +6,6 @@ import { Card } from "@/components/ui/card"
 import { IconCircle } from "@/components/ui/icon-circle"
 import { useSnapshotStore } from "@/providers/backup-provider"
 import { useBackupFormatters } from "./use-backup-formatters"
-import { useBackupImport } from "./use-backup-import"
 import { useSnapshotRestore } from "./use-snapshot-restore"
 
 /** Offers the newest snapshot, if any. It needs no confirmation, because it replaces no records. */
@@ -39,18 +38,5 @@ export function SnapshotOffer() {
         onPress={() => restoreImmediately(snapshot)}
       />
     </Card>
-  )
-}
-
-export function RestoreOptions() {
-  const { t } = useTranslation()
-  const importBackup = useBackupImport()
-  return (
-    <Button
-      label={t("backup.importBackup")}
-      icon="download-outline"
-      variant="plain"
-      onPress={importBackup}
-    />
   )
 }

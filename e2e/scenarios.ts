@@ -1,0 +1,3 @@
+export const DEMO = { scenario: "demo" }
+
+export const FRESH_INSTALL = { scenario: "empty-storage" }
