@@ -12,10 +12,20 @@ describe("when a save fails", () => {
     return app
   }
 
-  it("shows Could not save", async () => {
+  it("keeps showing Could not save", async () => {
     await failSave()
 
+    await advanceTime(60_000)
+
     expect(screen.getByText("Could not save")).toBeOnTheScreen()
+  })
+
+  it("stores the change on Try again", async () => {
+    const { readDocument } = await failSave()
+
+    await pressButton("Try again")
+
+    expect((await readDocument()).orders[0].status).toBe("in_progress")
   })
 
   it("saves again when the app goes to the background", async () => {

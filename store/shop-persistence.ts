@@ -7,8 +7,8 @@ export type DocumentState = {
   document: ShopDocument
   /** Nothing is saved unless this is `ready`, so empty defaults never overwrite stored records. */
   loadStatus: "loading" | "ready" | "failed"
-  /** The number of consecutive failed saves. */
-  saveFailureCount: number
+  /** True while `document` has changes that could not be stored. */
+  hasSaveFailed: boolean
 }
 
 export type PersistenceActions = {
@@ -52,11 +52,11 @@ export function createPersistenceActions(
   }
 
   async function saveCurrentDocument(): Promise<boolean> {
-    const { document, loadStatus, saveFailureCount } = store.getState()
+    const { document, loadStatus } = store.getState()
     if (loadStatus !== "ready") return false
     if (document === savedDocument) return true
     const isSaved = await writeDocument(document)
-    store.setState({ saveFailureCount: isSaved ? 0 : saveFailureCount + 1 })
+    store.setState({ hasSaveFailed: !isSaved })
     return isSaved
   }
 
@@ -72,7 +72,7 @@ export function createPersistenceActions(
 
   async function saveReplacement(document: ShopDocument): Promise<boolean> {
     const isSaved = await writeDocument(document)
-    if (isSaved) store.setState({ document, loadStatus: "ready", saveFailureCount: 0 })
+    if (isSaved) store.setState({ document, loadStatus: "ready", hasSaveFailed: false })
     else await saveCurrentDocument()
     return isSaved
   }

@@ -78,7 +78,7 @@ export function createShopStore({ storage, clock, system }: ShopStoreServices): 
   return createStore<ShopState>()((set, get, store) => ({
     document: createEmptyDocument(system.getDeviceLanguage(), createContext()),
     loadStatus: "loading",
-    saveFailureCount: 0,
+    hasSaveFailed: false,
     ...createPersistenceActions(store, storage),
     ...createMutationActions((mutation) => (input) => {
       const result = mutation(get().document, input, createContext())

@@ -3,7 +3,7 @@ import { hide as hideSplashScreen } from "expo-splash-screen"
 import { BackupOverlay } from "@/components/backup/backup-overlay"
 import { PrintOverlay } from "@/components/printing/print-overlay"
 import { LayoutDirectionPrompt } from "@/components/shell/layout-direction-prompt"
-import { SaveFailureNotifier } from "@/components/shell/save-failure-notifier"
+import { SaveFailureBanner } from "@/components/shell/save-failure-banner"
 import { DialogProvider } from "@/components/ui/dialog"
 import { SheetProvider } from "@/components/ui/sheet-provider"
 import { ToastOverlay } from "@/components/ui/toast"
@@ -24,13 +24,13 @@ export function NavigationRoot() {
     >
       <DialogProvider>
         <SheetProvider>
-          {/* First, because the bar of a failed print job takes space above the navigator. */}
+          {/* First, because their banners take space above the navigator. */}
+          <SaveFailureBanner />
           <PrintOverlay />
           <StackNavigator />
           <BackupOverlay />
         </SheetProvider>
         <ToastOverlay />
-        <SaveFailureNotifier />
         <LayoutDirectionPrompt />
       </DialogProvider>
     </NavigationContainer>

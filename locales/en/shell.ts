@@ -1,5 +1,8 @@
 export const shell = {
-  saveFailed: "Could not save",
+  saveFailed: {
+    title: "Could not save",
+    message: "Keep Bakhiya open, free some space on this device and try again.",
+  },
   restart: "Restart now",
   direction: {
     title: "Restart to finish",
