@@ -47,6 +47,11 @@ export function groupPhoneDigits(phone: string, callingCode: string): string {
   return /^(\+|00)/.test(phone) ? phoneNumber.formatInternational() : phoneNumber.formatNational()
 }
 
+/** Returns the number that `groupPhoneDigits` displays, which adds a missing trunk prefix. */
+export function toDialString(phone: string, callingCode: string): string {
+  return removePhonePunctuation(groupPhoneDigits(phone, callingCode))
+}
+
 /** Returns a stored `phone` with its calling code and without `+`, as WhatsApp links require. */
 export function toInternationalDigits(phone: string, callingCode: string): string {
   return (toPhoneNumber(phone, callingCode)?.number ?? phone).replace("+", "")

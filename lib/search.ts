@@ -6,6 +6,7 @@ import { normalizeNumericText } from "./text"
 // Combining marks (accents, vowel marks, hamza, madda), tatweel, whitespace and name punctuation.
 const IGNORED_CHARACTERS = /[\p{M}\u0640\s.'’-]/gu
 const PHONE_QUERY_PATTERN = /^\+?\d*$/
+const MAX_SHORT_QUERY_LENGTH = 4
 
 /** Folds the differences that search ignores, including Arabic and Urdu keyboard letter forms. */
 export function normalizeSearchText(text: string): string {
@@ -29,7 +30,11 @@ function createPhoneMatcher(query: string, callingCode: string): (phone: string)
   const phoneQuery = removePhonePunctuation(query)
   if (phoneQuery === "" || !PHONE_QUERY_PATTERN.test(phoneQuery)) return () => false
 
-  const nationalDigits = toNationalDigits(phoneQuery, callingCode).replace("+", "")
+  // A few digits that equal the calling code are more likely to be part of a number.
+  const hasBareCallingCode =
+    phoneQuery.length > MAX_SHORT_QUERY_LENGTH && phoneQuery.startsWith(callingCode)
+  const prefixedQuery = hasBareCallingCode ? `+${phoneQuery}` : phoneQuery
+  const nationalDigits = toNationalDigits(prefixedQuery, callingCode).replace("+", "")
   const prefixPattern = new RegExp(`^(\\+|00)?(${callingCode})?0?${nationalDigits}`)
   return (phone) => phone.includes(phoneQuery) || prefixPattern.test(phone)
 }

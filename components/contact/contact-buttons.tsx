@@ -4,6 +4,7 @@ import { View } from "react-native"
 import { IconButton } from "@/components/ui/icon-button"
 import { createCallUrl } from "@/lib/contact-urls"
 import type { Customer } from "@/lib/schema"
+import { useShopStore } from "@/providers/shop-provider"
 import { MessageSheet } from "./message-sheet"
 import type { MessageDraft } from "./use-message-drafts"
 import { useOpenUrl } from "./use-open-url"
@@ -13,6 +14,7 @@ type ContactButtonsProps = { customer: Customer; drafts: MessageDraft[] }
 export function ContactButtons({ customer, drafts }: ContactButtonsProps) {
   const { t } = useTranslation()
   const openUrl = useOpenUrl()
+  const callingCode = useShopStore((state) => state.document.profile.callingCode)
   const [isMessaging, setIsMessaging] = useState(false)
   const { name, phone } = customer
 
@@ -22,7 +24,7 @@ export function ContactButtons({ customer, drafts }: ContactButtonsProps) {
         icon="call-outline"
         tone="primary"
         label={t("contact.call", { name })}
-        onPress={() => openUrl(createCallUrl(phone))}
+        onPress={() => openUrl(createCallUrl(phone, callingCode))}
       />
       <IconButton
         icon="logo-whatsapp"

@@ -61,7 +61,9 @@ export function MessageSheet({ customer, drafts, onClose }: MessageSheetProps) {
           variant="outline"
           icon="chatbubble-outline"
           label={t("contact.sms")}
-          onPress={() => openMessagingApp(createSmsUrl(customer.phone, text, Platform.OS))}
+          onPress={() =>
+            openMessagingApp(createSmsUrl(customer.phone, callingCode, text, Platform.OS))
+          }
           className="grow"
         />
         <Button

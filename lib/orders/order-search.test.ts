@@ -19,7 +19,7 @@ it.each(["42", "0042", "۴۲"])("puts order 42 ahead of phone matches for %j", (
   expect(searchOrderNumbers(query)).toEqual([42, 7])
 })
 
-it.each(["#0042", "# 42"])("matches only order numbers for %j", (query) => {
+it.each(["#0042", "# 42", "42#"])("matches only order numbers for %j", (query) => {
   expect(searchOrderNumbers(query)).toEqual([42])
 })
 

@@ -2,7 +2,7 @@ import type { Customer, Order } from "../schema"
 import { normalizeSearchText, searchCustomers } from "../search"
 import { padOrderNumber } from "./order-number"
 
-const NUMBER_QUERY_PATTERN = /^#?\d*$/
+const NUMBER_QUERY_PATTERN = /^#?\d*#?$/
 
 type OrderSearch = {
   query: string
