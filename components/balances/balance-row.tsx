@@ -32,7 +32,7 @@ export function BalanceRow({ entry }: BalanceRowProps) {
           {formatMoney(amount)}
         </AppText>
         <AppText variant="label" color={dueDate < today ? "danger" : "foreground-muted"}>
-          {formatBalanceAge(dueDate)}
+          {formatBalanceAge(entry)}
         </AppText>
       </Touchable>
       <ContactButtons customer={customer} drafts={[createReminderDraft(customer, entry)]} />

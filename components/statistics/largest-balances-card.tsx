@@ -45,17 +45,17 @@ export function LargestBalancesCard({ entries, outstandingTotal }: LargestBalanc
       }
     >
       <View>
-        {entries.map(({ customerId, customer, amount, dueDate }) => (
+        {entries.map((entry) => (
           <Touchable
-            key={customerId}
-            onPress={() => navigation.navigate("CustomerDetail", { customerId })}
+            key={entry.customerId}
+            onPress={() => navigation.navigate("CustomerDetail", { customerId: entry.customerId })}
           >
             <SummaryRow
-              leading={<Avatar name={customer.name} tone="warning" />}
-              title={customer.name}
-              subtitle={formatBalanceAge(dueDate)}
+              leading={<Avatar name={entry.customer.name} tone="warning" />}
+              title={entry.customer.name}
+              subtitle={formatBalanceAge(entry)}
             >
-              <AppText weight="semibold">{formatMoney(amount)}</AppText>
+              <AppText weight="semibold">{formatMoney(entry.amount)}</AppText>
             </SummaryRow>
             <Divider />
           </Touchable>

@@ -6,6 +6,8 @@ export const balances = {
   },
   dueDaysAgo_one: "Due {{count}} day ago",
   dueDaysAgo_other: "Due {{count}} days ago",
+  oldestDueDaysAgo_one: "Oldest due {{count}} day ago",
+  oldestDueDaysAgo_other: "Oldest due {{count}} days ago",
   dueInDays_one: "Due in {{count}} day",
   dueInDays_other: "Due in {{count}} days",
   empty: {

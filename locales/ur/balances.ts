@@ -6,6 +6,8 @@ export const balances = {
   },
   dueDaysAgo_one: "{{count}} دن سے باقی",
   dueDaysAgo_other: "{{count}} دن سے باقی",
+  oldestDueDaysAgo_one: "کچھ رقم {{count}} دن سے باقی",
+  oldestDueDaysAgo_other: "کچھ رقم {{count}} دن سے باقی",
   dueInDays_one: "ڈیلیوری {{count}} دن بعد",
   dueInDays_other: "ڈیلیوری {{count}} دن بعد",
   empty: {
