@@ -9,7 +9,7 @@ function createColorVariables(palette) {
 
 /** @type {import("tailwindcss").Config} */
 module.exports = {
-  content: { relative: true, files: ["./{app,components}/**/*.{ts,tsx}"] },
+  content: { relative: true, files: ["./app/**/*.tsx", "./components/**/*.{ts,tsx}"] },
   presets: [require("nativewind/preset")],
   // NativeWind throws in a browser with "media". The variables below follow the system theme.
   darkMode: "class",

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from "zustand/vanilla"
 import { shallow } from "zustand/vanilla/shallow"
+import { isDoubleTap } from "@/lib/double-tap"
 import type { PrintRequest } from "@/lib/receipt/print-request"
 import { selectOrder } from "@/lib/selectors"
 import { canUseFeature } from "@/lib/subscription/feature-gate"
@@ -7,9 +8,6 @@ import type { PrinterFailure } from "@/services/printing/printer-transport"
 import type { Services } from "@/services/services"
 import type { ConnectionStore } from "./printer-connection-store"
 import type { ShopStore } from "./shop-store"
-
-// A short job on an open connection can finish between the two taps of a double tap.
-const DOUBLE_TAP_INTERVAL_MS = 500
 
 export type PrintFailure =
   PrinterFailure | "no_printer" | "encoding_failed" | "subscription_required"
@@ -42,11 +40,12 @@ export function createPrintStore(
   shopStore: ShopStore,
   connectionStore: ConnectionStore,
 ): PrintStore {
-  let lastEnqueued: { request: PrintRequest; timeMs: number } | null = null
+  let lastEnqueued: { request: PrintRequest; enqueuedAt: Date } | null = null
 
-  function isDoubleTap(request: PrintRequest): boolean {
+  // A short job on an open connection can finish between the two taps of a double tap.
+  function isRepeatedTap(request: PrintRequest): boolean {
     if (!lastEnqueued || !shallow(lastEnqueued.request, request)) return false
-    return Math.abs(clock.now().getTime() - lastEnqueued.timeMs) < DOUBLE_TAP_INTERVAL_MS
+    return isDoubleTap(lastEnqueued.enqueuedAt, clock.now())
   }
 
   // Each attempt encodes again, so a retry prints the current balance at the current paper width.
@@ -77,8 +76,8 @@ export function createPrintStore(
       enqueueRequest(request) {
         get().resumeQueue()
         const isQueued = get().requests.some((queuedRequest) => shallow(queuedRequest, request))
-        if (isQueued || isDoubleTap(request)) return
-        lastEnqueued = { request, timeMs: clock.now().getTime() }
+        if (isQueued || isRepeatedTap(request)) return
+        lastEnqueued = { request, enqueuedAt: clock.now() }
         set({ requests: [...get().requests, request] })
       },
 

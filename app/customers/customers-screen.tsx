@@ -22,8 +22,9 @@ export function CustomersScreen() {
   const [selectedCustomerId, setSelectedCustomerId] = useState<string>()
   const hasCustomers = useShopStore((state) => state.document.customers.length > 0)
   const selectedCustomer = useShopStore(({ document }) =>
-    hasTwoPanes && selectedCustomerId ? selectCustomer(document, selectedCustomerId) : undefined,
+    selectedCustomerId ? selectCustomer(document, selectedCustomerId) : undefined,
   )
+  const closeDetail = hasTwoPanes ? undefined : () => setSelectedCustomerId(undefined)
 
   const openCustomer = useCallback(
     (customerId: string) => {
@@ -39,11 +40,6 @@ export function CustomersScreen() {
     openCustomer(customerId)
   }
 
-  const detailPane = selectedCustomer ? (
-    <CustomerDetail key={selectedCustomer.id} customer={selectedCustomer} />
-  ) : (
-    <NoCustomerSelectedState />
-  )
   return (
     <Screen>
       {hasCustomers ? (
@@ -57,7 +53,16 @@ export function CustomersScreen() {
               onAdd={() => setIsAdding(true)}
             />
           }
-          detail={hasTwoPanes && detailPane}
+          detail={
+            selectedCustomer && (
+              <CustomerDetail
+                key={selectedCustomer.id}
+                customer={selectedCustomer}
+                onBack={closeDetail}
+              />
+            )
+          }
+          placeholder={<NoCustomerSelectedState />}
         />
       ) : (
         <NoCustomersState onAdd={() => setIsAdding(true)} />

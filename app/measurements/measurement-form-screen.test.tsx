@@ -121,6 +121,15 @@ describe("drafts of several templates", () => {
     expect(screen.getByLabelText("Length")).toHaveDisplayValue("30")
   })
 
+  it("refuses an invalid selected draft before offering to discard another", async () => {
+    await switchFromShirtToTrousers("Length", "30")
+    await enterText("Waist", "340")
+
+    await pressButton("Save")
+
+    expect(screen.getByRole("alert")).toHaveTextContent(/200/)
+  })
+
   it.each([
     ["Save all", ["Shirt", "Trousers"]],
     ["Save only Trousers", ["Trousers"]],

@@ -26,6 +26,15 @@ it("says how late an overdue order is", async () => {
   expect(screen.getByText("Due Thu 7 Jan · 2 days late")).toBeOnTheScreen()
 })
 
+it("advances one step on a double tap", async () => {
+  await openOrder()
+
+  await pressButton("Mark In Progress")
+  await pressButton("Mark Completed")
+
+  expect(screen.getByRole("radio", { name: "In Progress" })).toBeChecked()
+})
+
 it("moves the status back from the stepper", async () => {
   const { readDocument } = await openOrder({ status: "completed" })
 

@@ -5,13 +5,13 @@ import { selectOrder } from "@/lib/selectors"
 import { useShopStore } from "@/providers/shop-provider"
 import type { StackScreenProps } from "../navigation/routes"
 
-export function OrderDetailScreen({ route }: StackScreenProps<"OrderDetail">) {
+export function OrderDetailScreen({ navigation, route }: StackScreenProps<"OrderDetail">) {
   const order = useShopStore((state) => selectOrder(state.document, route.params.orderId))
   if (!order) return <MissingOrder />
 
   return (
     <Screen>
-      <OrderDetail order={order} />
+      <OrderDetail order={order} onBack={navigation.goBack} />
     </Screen>
   )
 }

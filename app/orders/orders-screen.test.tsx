@@ -2,7 +2,14 @@ import { screen } from "@testing-library/react-native"
 import { RecordList } from "@/components/ui/record-list"
 import * as balances from "@/lib/balances"
 import { buildCustomer, buildDocument, buildOrder } from "@/test/factories"
-import { enterText, openTab, pressButton, pressByRole, renderApp } from "@/test/render-app"
+import {
+  advanceTime,
+  enterText,
+  openTab,
+  pressButton,
+  pressByRole,
+  renderApp,
+} from "@/test/render-app"
 
 const document = buildDocument({
   customers: [buildCustomer(), buildCustomer({ id: "sara", name: "Sara Malik" })],
@@ -28,6 +35,25 @@ it("advances a status in one tap", async () => {
   await pressButton("Complete #0002")
 
   expect((await readDocument()).orders[1].status).toBe("completed")
+})
+
+it("ignores the second half of a double tap, even on another row", async () => {
+  const { readDocument } = await openOrders()
+
+  await pressButton("Complete #0002")
+  await pressButton("Start #0001")
+
+  expect((await readDocument()).orders[0].status).toBe("pending")
+})
+
+it("accepts a second status change after half a second", async () => {
+  const { readDocument } = await openOrders()
+
+  await pressButton("Complete #0002")
+  await advanceTime(500)
+  await pressButton("Start #0001")
+
+  expect((await readDocument()).orders[0].status).toBe("in_progress")
 })
 
 it("restores the status on Undo", async () => {

@@ -14,15 +14,16 @@ import { selectOrder } from "@/lib/selectors"
 import { useShopStore } from "@/providers/shop-provider"
 import type { TabParamList } from "../navigation/routes"
 
-export function OrdersScreen({ route }: BottomTabScreenProps<TabParamList, "Orders">) {
-  const { t } = useTranslation()
+type OrderPanesProps = { request: TabParamList["Orders"] }
+
+function OrderPanes({ request }: OrderPanesProps) {
   const navigation = useNavigation()
   const { hasTwoPanes } = useWindowClass()
   const [selectedOrderId, setSelectedOrderId] = useState<string>()
-  const hasOrders = useShopStore((state) => state.document.orders.length > 0)
-  const selectedOrder = useShopStore((state) =>
-    hasTwoPanes && selectedOrderId ? selectOrder(state.document, selectedOrderId) : undefined,
+  const selectedOrder = useShopStore(({ document }) =>
+    selectedOrderId ? selectOrder(document, selectedOrderId) : undefined,
   )
+  const closeDetail = hasTwoPanes ? undefined : () => setSelectedOrderId(undefined)
 
   const openOrder = useCallback(
     (orderId: string) => {
@@ -33,6 +34,30 @@ export function OrdersScreen({ route }: BottomTabScreenProps<TabParamList, "Orde
     [hasTwoPanes, navigation],
   )
 
+  return (
+    <SplitView
+      list={
+        <OrderBrowser
+          initialFilter={request?.filter}
+          shouldFocusSearch={request?.shouldFocusSearch}
+          selectedOrderId={selectedOrder?.id}
+          onOpenOrder={openOrder}
+        />
+      }
+      detail={
+        selectedOrder && (
+          <OrderDetail key={selectedOrder.id} order={selectedOrder} onBack={closeDetail} />
+        )
+      }
+      placeholder={<NoOrderSelectedState />}
+    />
+  )
+}
+
+export function OrdersScreen({ route }: BottomTabScreenProps<TabParamList, "Orders">) {
+  const { t } = useTranslation()
+  const hasOrders = useShopStore((state) => state.document.orders.length > 0)
+
   if (!hasOrders) {
     return (
       <Screen>
@@ -41,26 +66,9 @@ export function OrdersScreen({ route }: BottomTabScreenProps<TabParamList, "Orde
       </Screen>
     )
   }
-
-  const detailPane = selectedOrder ? (
-    <OrderDetail key={selectedOrder.id} order={selectedOrder} isPane />
-  ) : (
-    <NoOrderSelectedState />
-  )
   return (
     <Screen>
-      <SplitView
-        list={
-          <OrderBrowser
-            key={route.params?.requestId}
-            initialFilter={route.params?.filter}
-            shouldFocusSearch={route.params?.shouldFocusSearch}
-            selectedOrderId={selectedOrder?.id}
-            onOpenOrder={openOrder}
-          />
-        }
-        detail={hasTwoPanes && detailPane}
-      />
+      <OrderPanes key={route.params?.requestId} request={route.params} />
     </Screen>
   )
 }

@@ -25,7 +25,7 @@ const LIST_PADDING = { paddingHorizontal: GUTTER, paddingBottom: GUTTER }
 
 type CustomerDetailProps = {
   customer: Customer
-  /** Leaves the screen. Omitted beside the list on a tablet, where there is none to leave. */
+  /** Returns to the list. Omitted while the list is visible beside the detail. */
   onBack?: () => void
 }
 
@@ -56,7 +56,7 @@ export function CustomerDetail({ customer, onBack }: CustomerDetailProps) {
 
   return (
     <>
-      <TitleBar leading={onBack ? "back" : undefined}>
+      <TitleBar leading={onBack ? "back" : undefined} onLeave={onBack}>
         <IconButton
           icon="create-outline"
           label={t("customerForm.editTitle")}

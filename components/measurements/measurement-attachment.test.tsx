@@ -84,3 +84,41 @@ it("lists an order's snapshot apart from the set that was corrected since", asyn
   expect(screen.getByRole("radio", { name: "As on the order" })).toBeChecked()
   expect(screen.getByRole("radio", { name: "Shirt · 2 Jan" })).not.toBeChecked()
 })
+
+describe("editing an order whose set was deleted", () => {
+  const measurementSnapshot = buildMeasurementSet({ id: "deleted" })
+
+  async function editOrder(makeChanges) {
+    const customers = [buildCustomer(), buildCustomer({ id: "sara", name: "Sara" })]
+    const orders = [buildOrder({ measurementSnapshot })]
+    const { readDocument } = await renderApp({
+      document: buildDocument({ customers, orders, measurementSets }),
+    })
+    await openTab("Orders")
+    await pressButton("Ali Raza")
+    await pressButton("Edit order")
+    await makeChanges()
+    await pressButton("Save order")
+    return (await readDocument()).orders[0]
+  }
+
+  it("restores the snapshot when its customer is chosen again", async () => {
+    const order = await editOrder(async () => {
+      for (const name of ["Change customer", "Sara", "Change customer", "Ali Raza"])
+        await pressButton(name)
+    })
+
+    expect(order.measurementSnapshot.id).toBe("deleted")
+  })
+
+  it("offers the snapshot again after it was detached", async () => {
+    const order = await editOrder(async () => {
+      await pressButton("Change measurements")
+      await pressByRole("radio", "No measurements")
+      await pressButton("Change measurements")
+      await pressByRole("radio", "As on the order")
+    })
+
+    expect(order.measurementSnapshot.id).toBe("deleted")
+  })
+})

@@ -15,11 +15,18 @@ import { useSetFormatters } from "./use-set-formatters"
 type MeasurementAttachmentProps = {
   customerId: string
   value: MeasurementSet | null
+  /** The value when the editor opened, which stays selectable. */
+  initialValue: MeasurementSet | null
   onChange: (value: MeasurementSet | null) => void
 }
 
 /** The order editor's row for the set that is copied into the order. */
-export function MeasurementAttachment({ customerId, value, onChange }: MeasurementAttachmentProps) {
+export function MeasurementAttachment({
+  customerId,
+  value,
+  initialValue,
+  onChange,
+}: MeasurementAttachmentProps) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const shopStore = useShopStoreApi()
@@ -57,7 +64,7 @@ export function MeasurementAttachment({ customerId, value, onChange }: Measureme
       title={getTitle()}
       subtitle={value ? describeSet(value) : t("measurements.attachment.noneHint")}
     >
-      {value || latestSet ? (
+      {value || initialValue || latestSet ? (
         <TextButton
           label={t("common.change")}
           accessibilityLabel={t("measurements.attachment.change")}
@@ -70,6 +77,7 @@ export function MeasurementAttachment({ customerId, value, onChange }: Measureme
         <MeasurementPickerSheet
           sets={sets}
           snapshot={value}
+          initialSnapshot={initialValue}
           onSelect={attachSet}
           onTakeNew={takeNewSet}
           onClose={() => setIsPicking(false)}

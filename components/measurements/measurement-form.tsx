@@ -107,11 +107,12 @@ export function MeasurementForm({ customer, correctedSet, initialDrafts }: Measu
     onSaved: leaveScreen,
   })
 
-  function requestSave() {
+  async function requestSave() {
     const hasSeveralDrafts = getValues("drafts").filter(hasDraftContent).length > 1
     const hasSelectedContent = hasDraftContent(getValues(`drafts.${draftIndex}`))
-    if (hasSeveralDrafts && hasSelectedContent) setIsChoosingDrafts(true)
-    else void saveDrafts()
+    if (!hasSeveralDrafts || !hasSelectedContent) return saveDrafts()
+    // Validated first, so that no other draft is discarded for a save that then fails.
+    setIsChoosingDrafts(await form.trigger(`drafts.${draftIndex}`, { shouldFocus: true }))
   }
 
   // Save is in the footer, and moves to the title bar while the toolbar is there.

@@ -38,6 +38,7 @@ function PickerOption({ title, description, isSelected, onPress }: PickerOptionP
 type MeasurementPickerSheetProps = {
   sets: readonly MeasurementSet[]
   snapshot: MeasurementSet | null
+  initialSnapshot: MeasurementSet | null
   onSelect: (set: MeasurementSet | null) => void
   onTakeNew: () => void
   onClose: () => void
@@ -46,6 +47,7 @@ type MeasurementPickerSheetProps = {
 export function MeasurementPickerSheet({
   sets,
   snapshot,
+  initialSnapshot,
   onSelect,
   onTakeNew,
   onClose,
@@ -59,12 +61,12 @@ export function MeasurementPickerSheet({
       <Button variant="soft" icon="add" label={t("measurements.takeNew")} onPress={onTakeNew} />
       <View role="radiogroup" className="gap-2">
         {/* The set that this snapshot was copied from has since been corrected or deleted. */}
-        {snapshot && !attachedSet && (
+        {initialSnapshot && !sets.some((set) => isSnapshotOf(initialSnapshot, set)) && (
           <PickerOption
             title={t("measurements.attachment.orderCopy")}
-            description={summarizeValues(snapshot)}
-            isSelected
-            onPress={onClose}
+            description={summarizeValues(initialSnapshot)}
+            isSelected={snapshot !== null && !attachedSet}
+            onPress={() => onSelect(initialSnapshot)}
           />
         )}
         {sets.map((set) => (

@@ -4,18 +4,20 @@ import { useOrderProgress } from "@/components/orders/use-order-progress"
 import { PaymentSheet } from "@/components/payments/payment-sheet"
 import { ActionSheet } from "@/components/ui/action-sheet"
 import { Button } from "@/components/ui/button"
+import type { RunOnSingleTap } from "@/components/ui/use-double-tap-guard"
 import type { Order } from "@/lib/schema"
 import { useFormatters } from "@/providers/formatters-provider"
 
-type CollectButtonProps = { order: Order; balance: number }
+type CollectButtonProps = { order: Order; balance: number; runOnSingleTap: RunOnSingleTap }
 
 /** Marks `order` as collected, first offering to take its `balance`. */
-export function CollectButton({ order, balance }: CollectButtonProps) {
+export function CollectButton({ order, balance, runOnSingleTap }: CollectButtonProps) {
   const { t } = useTranslation()
   const { formatMoney } = useFormatters()
   const { markCollected } = useOrderProgress()
   const [openSheet, setOpenSheet] = useState<"offer" | "payment" | null>(null)
   const collectOrder = () => markCollected(order)
+  const offerPayment = () => setOpenSheet("offer")
   const closeSheet = () => setOpenSheet(null)
 
   return (
@@ -24,7 +26,7 @@ export function CollectButton({ order, balance }: CollectButtonProps) {
         variant="soft"
         icon="bag-check-outline"
         label={t("orderDetail.markCollected")}
-        onPress={balance > 0 ? () => setOpenSheet("offer") : collectOrder}
+        onPress={() => runOnSingleTap(balance > 0 ? offerPayment : collectOrder)}
       />
       {openSheet === "offer" && (
         <ActionSheet

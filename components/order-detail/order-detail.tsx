@@ -23,11 +23,11 @@ import { ProgressCard } from "./progress-card"
 
 type OrderDetailProps = {
   order: Order
-  /** True beside the list on a tablet, where there is no screen to go back from. */
-  isPane?: boolean
+  /** Returns to the list. Omitted while the list is visible beside the detail. */
+  onBack?: () => void
 }
 
-export function OrderDetail({ order, isPane = false }: OrderDetailProps) {
+export function OrderDetail({ order, onBack }: OrderDetailProps) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { formatDisplayDate, formatOrderNumber } = useFormatters()
@@ -51,7 +51,8 @@ export function OrderDetail({ order, isPane = false }: OrderDetailProps) {
   return (
     <>
       <TitleBar
-        leading={isPane ? undefined : "back"}
+        leading={onBack ? "back" : undefined}
+        onLeave={onBack}
         title={t("orderDetail.title", { orderNumber: formatOrderNumber(order.number) })}
       >
         <IconButton
@@ -59,9 +60,9 @@ export function OrderDetail({ order, isPane = false }: OrderDetailProps) {
           label={t("orderEditor.editTitle")}
           onPress={() => navigation.navigate("OrderEditor", { orderId: order.id })}
         />
-        <OrderMenu order={order} onDeleted={isPane ? undefined : navigation.goBack} />
+        <OrderMenu order={order} onDeleted={onBack} />
       </TitleBar>
-      <ScrollBody footer={footer} width={isPane ? "full" : "content"}>
+      <ScrollBody footer={footer} width={onBack ? "content" : "full"}>
         <ProgressCard order={order} balance={balance} />
         <OrderCustomerCard order={order} balance={balance} />
         <BillCard order={order} balance={balance} />

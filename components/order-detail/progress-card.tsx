@@ -6,6 +6,7 @@ import { useOrderProgress } from "@/components/orders/use-order-progress"
 import { Button } from "@/components/ui/button"
 import { Card } from "@/components/ui/card"
 import { NoticeBanner } from "@/components/ui/notice"
+import { useDoubleTapGuard } from "@/components/ui/use-double-tap-guard"
 import { toCalendarDate } from "@/lib/dates"
 import { NEXT_STATUS } from "@/lib/orders/order-status"
 import type { Order } from "@/lib/schema"
@@ -19,6 +20,7 @@ function NextAction({ order, balance }: ProgressCardProps) {
   const { t } = useTranslation()
   const { formatDisplayDate } = useFormatters()
   const { changeStatus } = useOrderProgress()
+  const runOnSingleTap = useDoubleTapGuard()
   const nextStatus = NEXT_STATUS[order.status]
 
   if (nextStatus) {
@@ -27,11 +29,12 @@ function NextAction({ order, balance }: ProgressCardProps) {
         variant="soft"
         icon={STATUS_STYLES[nextStatus].icon}
         label={t(`orderDetail.markAs.${nextStatus}`)}
-        onPress={() => changeStatus(order, nextStatus)}
+        onPress={() => runOnSingleTap(() => changeStatus(order, nextStatus))}
       />
     )
   }
-  if (!order.collectedAt) return <CollectButton order={order} balance={balance} />
+  if (!order.collectedAt)
+    return <CollectButton order={order} balance={balance} runOnSingleTap={runOnSingleTap} />
 
   const date = formatDisplayDate(toCalendarDate(order.collectedAt))
   return (

@@ -28,13 +28,18 @@ export function CustomerSection() {
   const customer = useShopStore((state) => selectCustomer(state.document, customerField.value))
   const error = useErrorMessage(fieldState.error)
   const [isPicking, setIsPicking] = useState(!customer)
+  const [initialValues] = useState({
+    customerId: customerField.value,
+    snapshot: snapshotField.value,
+  })
   const openPicker = () => setIsPicking(true)
 
   function changeCustomer(customerId: string) {
     if (customerId === customer?.id) return
     const [latestSet] = selectCustomerMeasurementSets(shopStore.getState().document, customerId)
     customerField.onChange(customerId)
-    snapshotField.onChange(latestSet ?? null)
+    const isInitialCustomer = customerId === initialValues.customerId
+    snapshotField.onChange(isInitialCustomer ? initialValues.snapshot : (latestSet ?? null))
   }
 
   return (
@@ -51,6 +56,7 @@ export function CustomerSection() {
           <MeasurementAttachment
             customerId={customer.id}
             value={snapshotField.value}
+            initialValue={customer.id === initialValues.customerId ? initialValues.snapshot : null}
             onChange={snapshotField.onChange}
           />
         </ListCard>

@@ -5,6 +5,7 @@ import { ListCard } from "@/components/ui/card"
 import { ActionChip } from "@/components/ui/chips"
 import { FieldError } from "@/components/ui/field"
 import { SectionHeader } from "@/components/ui/section-header"
+import { useDoubleTapGuard } from "@/components/ui/use-double-tap-guard"
 import { useErrorMessage } from "@/components/ui/use-error-message"
 import { listGarmentSuggestions, type GarmentSuggestion } from "@/lib/orders/garments"
 import type { OrderFormValues } from "@/lib/orders/order-form"
@@ -21,6 +22,7 @@ const SUGGESTION_COUNT = 5
 export function ItemsSection() {
   const { t } = useTranslation()
   const { system } = useServices()
+  const runOnSingleTap = useDoubleTapGuard()
   const { translateTerm } = useFormatters()
   const suggestions = useShopStore((state) => listGarmentSuggestions(state.document.orders))
   const {
@@ -53,7 +55,7 @@ export function ItemsSection() {
               key={item.id}
               index={index}
               garment={translateTerm(item.garment)}
-              onRemove={() => remove(index)}
+              onRemove={() => runOnSingleTap(() => remove(index))}
             />
           ))}
         </ListCard>

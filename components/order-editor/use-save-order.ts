@@ -41,12 +41,15 @@ export function useSaveOrder({
     if (result.ok) return onSaved()
 
     const { refusal } = result
+    const lastPriceName = `items.${values.items.length - 1}.unitPrice` as const
     switch (refusal.reason) {
       case "subscription_required":
         return runWithAccess(() => saveOrder(values))
+      case "total_too_large":
+        return showRefusal(lastPriceName, t("orderEditor.totalTooLarge"))
       case "total_below_paid":
         return showRefusal(
-          `items.${values.items.length - 1}.unitPrice`,
+          lastPriceName,
           t("orderEditor.totalBelowPaid", { paidAmount: formatMoney(refusal.paidAmount) }),
         )
       case "not_found":

@@ -4,6 +4,7 @@ import { LayoutAnimation } from "react-native"
 import { useReducedMotion } from "react-native-reanimated"
 import { MOTION_DURATION_MS } from "@/components/ui/motion"
 import { RecordList } from "@/components/ui/record-list"
+import { useDoubleTapGuard } from "@/components/ui/use-double-tap-guard"
 import type { Order } from "@/lib/schema"
 import { OrderRow } from "./order-row"
 
@@ -22,14 +23,22 @@ export function OrderList({
 }: OrderListProps) {
   const listRef = useRef<FlashListRef<Order>>(null)
   const isMotionReduced = useReducedMotion()
+  const runOnSingleTap = useDoubleTapGuard()
 
-  const animateNextLayout = useCallback(() => {
-    if (isMotionReduced) return
-    listRef.current?.prepareForLayoutAnimationRender()
-    LayoutAnimation.configureNext(
-      LayoutAnimation.create(MOTION_DURATION_MS, "easeInEaseOut", "opacity"),
-    )
-  }, [isMotionReduced])
+  // Shared by all rows, because a status change moves the next row's button to the same position.
+  const runStatusChange = useCallback(
+    (changeStatus: () => void) =>
+      runOnSingleTap(() => {
+        if (!isMotionReduced) {
+          listRef.current?.prepareForLayoutAnimationRender()
+          LayoutAnimation.configureNext(
+            LayoutAnimation.create(MOTION_DURATION_MS, "easeInEaseOut", "opacity"),
+          )
+        }
+        changeStatus()
+      }),
+    [isMotionReduced, runOnSingleTap],
+  )
 
   return (
     <RecordList
@@ -42,7 +51,7 @@ export function OrderList({
           order={item}
           isSelected={item.id === selectedOrderId}
           onOpen={onOpenOrder}
-          onBeforeStatusChange={animateNextLayout}
+          runStatusChange={runStatusChange}
         />
       )}
     />

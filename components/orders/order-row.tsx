@@ -22,14 +22,14 @@ type OrderRowProps = {
   order: Order
   isSelected: boolean
   onOpen: (orderId: string) => void
-  onBeforeStatusChange: () => void
+  runStatusChange: (changeStatus: () => void) => void
 }
 
 export const OrderRow = memo(function OrderRow({
   order,
   isSelected,
   onOpen,
-  onBeforeStatusChange,
+  runStatusChange,
 }: OrderRowProps) {
   const { t } = useTranslation()
   const { fontScale } = useWindowDimensions()
@@ -79,10 +79,7 @@ export const OrderRow = memo(function OrderRow({
           size="small"
           label={t(`orders.setStatus.${nextStatus}`)}
           accessibilityLabel={`${t(`orders.setStatus.${nextStatus}`)} ${orderNumber}`}
-          onPress={() => {
-            onBeforeStatusChange()
-            changeStatus(order, nextStatus)
-          }}
+          onPress={() => runStatusChange(() => changeStatus(order, nextStatus))}
           className="absolute bottom-3 end-3.5"
         />
       )}

@@ -34,10 +34,6 @@ async function startCapture({ captureView, isSurfaceMounted = true } = {}) {
   return { outcome }
 }
 
-function createPendingPromise() {
-  return createPendingPromise()
-}
-
 it("resolves with the captured image", async () => {
   const { outcome } = await startCapture()
 

@@ -4,6 +4,7 @@ import { Button } from "@/components/ui/button"
 import { ListCard } from "@/components/ui/card"
 import { SectionHeader } from "@/components/ui/section-header"
 import { TextButton } from "@/components/ui/text-button"
+import { useDoubleTapGuard } from "@/components/ui/use-double-tap-guard"
 import type { TemplateFormValues } from "@/lib/measurements/template-form"
 import { MAX_FIELD_COUNT } from "@/lib/schema"
 import { useServices } from "@/providers/services-provider"
@@ -21,6 +22,7 @@ export function TemplateFieldsSection({
 }: TemplateFieldsSectionProps) {
   const { t } = useTranslation()
   const { system } = useServices()
+  const runOnSingleTap = useDoubleTapGuard()
   const { control, getValues } = useFormContext<TemplateFormValues>()
   const { fields, append, move, remove } = useFieldArray({ control, name: "fields" })
 
@@ -51,7 +53,7 @@ export function TemplateFieldsSection({
               key={id}
               fieldIndex={index}
               canDelete={fields.length > 1}
-              onDelete={() => remove(index)}
+              onDelete={() => runOnSingleTap(() => remove(index))}
             />
           ),
         )}

@@ -5,15 +5,24 @@ import { useWindowClass } from "./use-window-class"
 
 type SplitViewProps = {
   list: ReactNode
-  /** Without a detail pane, the list fills the screen. */
-  detail?: ReactNode
+  detail: ReactNode
+  /** Fills the second pane while there is no `detail`. */
+  placeholder: ReactNode
 }
 
-export function SplitView({ list, detail }: SplitViewProps) {
+/**
+ * A list beside its detail on a wide tablet. In a narrower window `detail` replaces `list`, so
+ * rotating the tablet does not unmount it and discard an open form.
+ */
+export function SplitView({ list, detail, placeholder }: SplitViewProps) {
+  const { hasTwoPanes } = useWindowClass()
+  const singlePaneListClass = detail ? "hidden" : "flex-1"
   return (
     <View className="flex-1 flex-row">
-      <View className={detail ? "w-[400px] border-e border-border" : "flex-1"}>{list}</View>
-      {detail ? <View className="flex-1">{detail}</View> : null}
+      <View className={hasTwoPanes ? "w-[400px] border-e border-border" : singlePaneListClass}>
+        {list}
+      </View>
+      {detail || hasTwoPanes ? <View className="flex-1">{detail ?? placeholder}</View> : null}
     </View>
   )
 }

@@ -11,10 +11,12 @@ type TitleBarProps = PropsWithChildren<{
   title?: string
   /** The button that leaves the screen. Without one, the title is large. */
   leading?: keyof typeof LEADING_ICONS
+  /** Defaults to going back in the navigator. */
+  onLeave?: () => void
 }>
 
 /** Drawn by the app, because iOS keeps its native back chevron's direction after a reload. */
-export function TitleBar({ title, leading, children }: TitleBarProps) {
+export function TitleBar({ title, leading, onLeave, children }: TitleBarProps) {
   const { t } = useTranslation()
   const navigation = useNavigation()
 
@@ -24,7 +26,7 @@ export function TitleBar({ title, leading, children }: TitleBarProps) {
         <IconButton
           icon={LEADING_ICONS[leading]}
           label={t(`common.${leading}`)}
-          onPress={navigation.goBack}
+          onPress={onLeave ?? navigation.goBack}
         />
       )}
       <View className="flex-1">

@@ -24,7 +24,7 @@ test("a new shop books, completes and is paid for an order that survives a reloa
   await expect(page.getByLabel("Balance: Rs 2,000")).toBeVisible()
 
   await pressButton("Mark In Progress")
-  await pressButton("Mark Completed")
+  await app.pressByRole("radio", "Completed")
   await pressButton("Add payment")
   await pressButton("Full balance")
   await pressButton("Save payment")

@@ -9,7 +9,11 @@ test.beforeEach(async ({ app, page }) => {
   await openFeaturedOrder(app)
   await app.pressButton("Add payment")
   await app.pressButton("Full balance")
-  await page.mouse.click(195, 100)
+  // The backdrop ignores taps until the opening animation ends.
+  await expect(async () => {
+    await page.mouse.click(195, 100)
+    await expect(page.getByRole("alertdialog")).toBeVisible({ timeout: 2000 })
+  }).toPass()
 })
 
 test("a sheet dismissed by its backdrop returns with its text after Keep editing", async ({

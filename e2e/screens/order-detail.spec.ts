@@ -1,3 +1,4 @@
+import { DOUBLE_TAP_INTERVAL_MS } from "../../lib/double-tap"
 import { defineScreenshot } from "../define-screenshot"
 import { openFeaturedOrder } from "../demo-steps"
 
@@ -5,7 +6,10 @@ import { openFeaturedOrder } from "../demo-steps"
 function defineOrderScreenshot(name, labelKeys) {
   defineScreenshot(name, { scenario: "demo" }, async (app) => {
     await openFeaturedOrder(app)
-    for (const labelKey of labelKeys) await app.pressButton(app.t(labelKey))
+    for (const labelKey of labelKeys) {
+      await app.pressButton(app.t(labelKey))
+      await app.page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS)
+    }
   })
 }
 

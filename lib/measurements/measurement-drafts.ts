@@ -55,8 +55,8 @@ export function createBlankDrafts(
 }
 
 /**
- * Returns a draft with every value of `set` under its stored label and unit, whatever has become of
- * `template`, and a blank for each other field that `template` has now.
+ * Returns a draft with every value of `set` under its stored label and unit, even if `template`
+ * was edited or deleted, and a blank for each other field that `template` has now.
  */
 export function createCorrectionDraft(
   set: MeasurementSet,

@@ -56,6 +56,14 @@ describe("insertOrder", () => {
     expect(result).toEqual({ ok: false, refusal: { reason: "exceeds_balance" } })
   })
 
+  it("refuses a total above 99,999,999", () => {
+    const items = [buildOrderItem({ quantity: 2, unitPrice: 50_000_000 })]
+
+    expect(insertOrder(document, { ...input, items }, context).refusal.reason).toBe(
+      "total_too_large",
+    )
+  })
+
   it("refuses an unknown customer", () => {
     expect(insertOrder(document, { ...input, customerId: "unknown" }, context).refusal).toEqual({
       reason: "not_found",

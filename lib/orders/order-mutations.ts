@@ -1,7 +1,7 @@
 import * as v from "valibot"
 import { removeById, upsertById } from "../collections"
 import { toCalendarDate } from "../dates"
-import { calculatePaid, calculateTotal } from "../money"
+import { calculatePaid, calculateTotal, MAX_AMOUNT } from "../money"
 import {
   acceptMutation,
   refuseMutation,
@@ -33,6 +33,7 @@ export type OrderInput = Pick<
 export type NewOrderInput = OrderInput & { advance?: Pick<Payment, "amount" | "method"> }
 export type OrderProgress = Pick<Order, "id" | "status" | "completedAt" | "collectedAt">
 
+type TotalTooLargeRefusal = { reason: "total_too_large" }
 type TotalBelowPaidRefusal = { reason: "total_below_paid"; paidAmount: number }
 
 function putOrder(
@@ -49,10 +50,11 @@ export function insertOrder(
   document: ShopDocument,
   { advance, ...input }: NewOrderInput,
   context: MutationContext,
-): MutationResult<SubscriptionRefusal | PaymentRefusal> {
+): MutationResult<SubscriptionRefusal | TotalTooLargeRefusal | PaymentRefusal> {
   const { now, createId } = context
   if (selectOrder(document, input.id)) return acceptMutation(document)
   if (!selectCustomer(document, input.customerId)) return refuseMutation({ reason: "not_found" })
+  if (calculateTotal(input.items) > MAX_AMOUNT) return refuseMutation({ reason: "total_too_large" })
   if (!canUseFeature(document, "create_order", now)) {
     return refuseMutation({ reason: "subscription_required" })
   }
@@ -74,11 +76,12 @@ export function updateOrder(
   document: ShopDocument,
   { measurementSnapshot, notes, ...input }: OrderInput,
   { now }: MutationContext,
-): MutationResult<NotFoundRefusal | TotalBelowPaidRefusal> {
+): MutationResult<NotFoundRefusal | TotalTooLargeRefusal | TotalBelowPaidRefusal> {
   const order = selectOrder(document, input.id)
   if (!order || !selectCustomer(document, input.customerId)) {
     return refuseMutation({ reason: "not_found" })
   }
+  if (calculateTotal(input.items) > MAX_AMOUNT) return refuseMutation({ reason: "total_too_large" })
   const paidAmount = calculatePaid(selectOrderPayments(document, order.id))
   if (calculateTotal(input.items) < paidAmount) {
     return refuseMutation({ reason: "total_below_paid", paidAmount })

@@ -1,6 +1,6 @@
-const WHITESPACE_AND_CONTROLS = /[\s\p{Cc}]+/gu
 import { FORMAT_CHARACTERS } from "../text"
 
+const WHITESPACE_AND_CONTROLS = /[\s\p{Cc}]+/gu
 const PRINTABLE_ASCII = /^[ -~]*$/
 const DIGIT_BEFORE_FRACTION = /\d(?=[¼-¾⅐-⅞])/g
 const FRACTIONS = /[¼-¾⅐-⅞]/g

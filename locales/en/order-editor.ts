@@ -25,6 +25,7 @@ export const orderEditor = {
   notesPlaceholder: "Fabric, style, anything to remember",
   save: "Save order",
   saved: "Order saved",
+  totalTooLarge: "The total cannot be more than 99,999,999",
   totalBelowPaid: "The total cannot be less than the {{paidAmount}} already paid",
   pastDue: {
     title: "This due date has passed",

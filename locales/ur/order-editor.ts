@@ -25,6 +25,7 @@ export const orderEditor = {
   notesPlaceholder: "کپڑا، ڈیزائن یا کوئی اور بات",
   save: "آرڈر محفوظ کریں",
   saved: "آرڈر محفوظ ہو گیا",
+  totalTooLarge: "کل رقم 99,999,999 سے زیادہ نہیں ہو سکتی",
   totalBelowPaid: "کل رقم وصول شدہ {{paidAmount}} سے کم نہیں ہو سکتی",
   pastDue: {
     title: "یہ تاریخ گزر چکی ہے",
