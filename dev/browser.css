@@ -1,4 +1,4 @@
-/* Makes the browser lay out text as a phone does. */
+/* Makes the browser behave as a phone does. */
 
 /* On a phone, `textAlign` of Text follows the layout direction. */
 #root > [dir="rtl"] .text-left {
@@ -17,4 +17,9 @@ textarea {
 
 textarea {
   field-sizing: content;
+}
+
+/* A phone detaches an inactive tab. A browser leaves it focusable, behind the active one. */
+[style*="z-index: -1"] > [aria-hidden="true"] {
+  visibility: hidden;
 }

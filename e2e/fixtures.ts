@@ -43,7 +43,10 @@ export const test = baseTest.extend({
     await page.routeWebSocket(/\/(hot|message)/, () => {})
     await page.clock.setSystemTime(NOW)
 
-    await runTest(createAppDriver(page, language))
+    await runTest({
+      ...createAppDriver(page, language),
+      clearErrors: () => errorMessages.splice(0),
+    })
 
     expect(errorMessages).toEqual([])
   },

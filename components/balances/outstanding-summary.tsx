@@ -7,6 +7,9 @@ import { selectBalances } from "@/lib/balances"
 import { useFormatters } from "@/providers/formatters-provider"
 import { useShopStore } from "@/providers/shop-provider"
 
+// From this amount, display text does not fit a 320-point screen.
+const LARGE_TOTAL = 10_000_000
+
 /** The outstanding total and how many customers owe it, with `children` at the end of the card. */
 export function OutstandingSummary({ children }: PropsWithChildren) {
   const { t } = useTranslation()
@@ -19,7 +22,12 @@ export function OutstandingSummary({ children }: PropsWithChildren) {
         <AppText variant="label" color="hero-muted">
           {t("dashboard.outstanding")}
         </AppText>
-        <AppText variant="display" color="hero-foreground" numberOfLines={1} adjustsFontSizeToFit>
+        <AppText
+          variant={total < LARGE_TOTAL ? "display" : "subtitle"}
+          color="hero-foreground"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {formatMoney(total)}
         </AppText>
         <AppText variant="label" color="accent">

@@ -11,6 +11,7 @@ import { SummaryRow } from "@/components/ui/summary-row"
 import { TextButton } from "@/components/ui/text-button"
 import { TONES } from "@/components/ui/tones"
 import { Touchable } from "@/components/ui/touchable"
+import { useWindowClass } from "@/components/ui/use-window-class"
 import { listWeekDates, type CalendarDate } from "@/lib/dates"
 import { listOpenOrdersDueOn } from "@/lib/orders/workload"
 import type { Order } from "@/lib/schema"
@@ -19,7 +20,8 @@ import { useFormatters } from "@/providers/formatters-provider"
 import { useShopStore } from "@/providers/shop-provider"
 import { useToday } from "@/providers/today-provider"
 
-const MAX_ROW_COUNT = 3
+const PHONE_ROW_COUNT = 3
+const TABLET_ROW_COUNT = 5
 
 type DueOrderCountProps = { date: CalendarDate; orderCount: number }
 
@@ -79,6 +81,7 @@ export function WeekSection() {
   const { t } = useTranslation()
   const { showOrders } = useOrderListNavigation()
   const orders = useShopStore((state) => state.document.orders)
+  const rowCount = useWindowClass().hasRail ? TABLET_ROW_COUNT : PHONE_ROW_COUNT
   const dates = listWeekDates(useToday())
   const dueOrders = dates.flatMap((date) => listOpenOrdersDueOn(orders, date))
 
@@ -102,7 +105,7 @@ export function WeekSection() {
             />
           ))}
         </View>
-        {dueOrders.slice(0, MAX_ROW_COUNT).map((order) => (
+        {dueOrders.slice(0, rowCount).map((order) => (
           <DueOrderRow key={order.id} order={order} />
         ))}
         {dueOrders.length === 0 && (

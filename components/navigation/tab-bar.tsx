@@ -98,7 +98,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true })
         navigation.navigate(route.name, route.params)
       }}
-      className={hasRail ? "mb-2" : "flex-1"}
+      className={hasRail ? "mb-2" : "shrink grow"}
     />
   ))
 

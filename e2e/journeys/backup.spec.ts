@@ -2,13 +2,14 @@ import { readFile } from "node:fs/promises"
 import { expect } from "@playwright/test"
 import { pickBackupFile } from "../backup-steps"
 import { test } from "../fixtures"
+import { DEMO } from "../scenarios"
 
 function locateOutstandingCard(page) {
   return page.getByRole("button", { name: /Outstanding/ })
 }
 
 test("an exported backup restores the shop on a fresh install", async ({ app, page }) => {
-  await app.openApp({ scenario: "demo" })
+  await app.openApp(DEMO)
   const outstandingText = await locateOutstandingCard(page).textContent()
   await app.openTab("Settings")
   const download = page.waitForEvent("download")
@@ -26,7 +27,7 @@ test("an exported backup restores the shop on a fresh install", async ({ app, pa
 })
 
 test("a snapshot from the background restores an unreadable shop", async ({ app, page }) => {
-  await app.openApp({ scenario: "demo" })
+  await app.openApp(DEMO)
   const outstandingText = await locateOutstandingCard(page).textContent()
   await app.openTab("Settings")
   await page.evaluate(() => {

@@ -1,11 +1,12 @@
 import { expect } from "@playwright/test"
 import { openFeaturedOrder } from "../demo-steps"
 import { test } from "../fixtures"
+import { DEMO } from "../scenarios"
 
 // Jest replaces the sheet library, so its own dismissal is tested here.
 
 test.beforeEach(async ({ app, page }) => {
-  await app.openApp({ scenario: "demo" })
+  await app.openApp(DEMO)
   await openFeaturedOrder(app)
   await app.pressButton("Add payment")
   await app.pressButton("Full balance")

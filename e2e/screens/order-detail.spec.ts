@@ -1,10 +1,11 @@
 import { DOUBLE_TAP_INTERVAL_MS } from "../../lib/double-tap"
 import { defineScreenshot } from "../define-screenshot"
 import { openFeaturedOrder } from "../demo-steps"
+import { DEMO } from "../scenarios"
 
 /** Defines a screenshot of the featured order after pressing the buttons labelled by `labelKeys`. */
 function defineOrderScreenshot(name, labelKeys) {
-  defineScreenshot(name, { scenario: "demo" }, async (app) => {
+  defineScreenshot(name, DEMO, async (app) => {
     await openFeaturedOrder(app)
     for (const labelKey of labelKeys) {
       await app.pressButton(app.t(labelKey))
@@ -38,19 +39,35 @@ defineScreenshot(
   },
 )
 
-defineScreenshot("order-detail.message", { scenario: "demo" }, async (app) => {
+defineScreenshot("order-detail.message", DEMO, async (app) => {
   await openFeaturedOrder(app)
   await app.pressButton(/^Message|پیغام/)
 })
 
-defineScreenshot("payment.invalid", { scenario: "demo" }, async (app) => {
+defineScreenshot("payment.invalid", DEMO, async (app) => {
   await openFeaturedOrder(app)
   await app.pressButton(app.t("payments.add"))
   await app.enterText(app.t("payments.amount"), "3,000")
   await app.pressButton(app.t("payments.save"))
 })
 
-defineScreenshot("payment.edit", { scenario: "demo" }, async (app) => {
+defineScreenshot("payment.delete", DEMO, async (app) => {
+  await openFeaturedOrder(app)
+  await app.pressButton("− 1,000")
+  await app.pressButton(app.t("payments.delete.action"))
+})
+
+defineScreenshot("order-detail.deleted", DEMO, async (app) => {
+  await openFeaturedOrder(app)
+  await app.pressButton("0300 1234567")
+  await app.pressButton("#0161")
+  await app.pressButton(app.t("common.moreActions"))
+  await app.pressButton(app.t("orderDetail.delete.action"))
+  await app.pressButton(app.t("orderDetail.delete.action"))
+  await app.page.getByRole("button", { name: app.t("common.back"), exact: true }).click()
+})
+
+defineScreenshot("payment.edit", DEMO, async (app) => {
   await openFeaturedOrder(app)
   await app.pressButton("− 1,000")
 })

@@ -43,6 +43,11 @@ defineScreenshot("order-editor.garments", DEMO, async (app) => {
   await app.pressButton(app.t("orderEditor.otherGarment"))
 })
 
+defineScreenshot("order-editor.method", DEMO, async (app) => {
+  await startOrderForRecentCustomer(app)
+  await app.pressButton(app.t("orderEditor.method"))
+})
+
 defineScreenshot("order-editor.past-due", DEMO, async (app) => {
   await fillOrder(app)
   await app.pressButton(app.t("orderEditor.calendar"))

@@ -1,5 +1,6 @@
 import { defineScreenshot } from "../define-screenshot"
 import { openFeaturedOrder } from "../demo-steps"
+import { DEMO } from "../scenarios"
 
 async function openPrinterSetup({ t, openTab, pressButton }) {
   await openTab("Settings")
@@ -24,7 +25,7 @@ async function printWithoutPrinter(app) {
   await requestReceiptPrint(app)
 }
 
-defineScreenshot("printer.main", { scenario: "demo" }, openPrinterSetup)
+defineScreenshot("printer.main", DEMO, openPrinterSetup)
 defineScreenshot("printer.first-use", { scenario: "free" }, openPrinterSetup)
 defineScreenshot("printer.off", { scenario: "demo", printer: "off" }, openPrinterSetup)
 defineScreenshot("printer.denied", { scenario: "free", printer: "denied" }, openPrinterSetup)
@@ -56,12 +57,12 @@ defineScreenshot("printer.locked", { scenario: "free" }, async (app) => {
   await app.pressButton("MTP-II")
 })
 
-defineScreenshot("printer.forget", { scenario: "demo" }, async (app) => {
+defineScreenshot("printer.forget", DEMO, async (app) => {
   await openPrinterSetup(app)
   await app.pressButton(app.t("printer.forget.action"))
 })
 
-defineScreenshot("printer.job-waiting", { scenario: "demo" }, async (app) => {
+defineScreenshot("printer.job-waiting", DEMO, async (app) => {
   await printWithoutPrinter(app)
   await app.pressButton(app.t("printer.scan.start"))
   await app.pressButton("MTP-II")
@@ -72,7 +73,7 @@ defineScreenshot("print-job.main", { scenario: "demo", printer: "slow" }, async 
   await app.page.getByText(app.t("printer.queue.printing")).waitFor()
 })
 
-defineScreenshot("print-job.sent", { scenario: "demo" }, async (app) => {
+defineScreenshot("print-job.sent", DEMO, async (app) => {
   await requestReceiptPrint(app)
   await app.page.getByText(app.t("printer.queue.sent")).waitFor()
 })
@@ -90,7 +91,7 @@ defineScreenshot("failed-job.off", { scenario: "demo", printer: "off" }, async (
   await app.page.getByText(app.t("printer.failureTitles.off")).waitFor()
 })
 
-defineScreenshot("failed-job.no-printer", { scenario: "demo" }, async (app) => {
+defineScreenshot("failed-job.no-printer", DEMO, async (app) => {
   await printWithoutPrinter(app)
   await app.page.getByText(app.t("printer.firstUse.title")).waitFor()
   await app.pressButton(app.t("common.back"))

@@ -1,5 +1,6 @@
 import { defineScreenshot } from "../define-screenshot"
 import { openFeaturedOrder } from "../demo-steps"
+import { DEMO } from "../scenarios"
 
 async function openReceiptFromMenu({ page, t, pressButton }) {
   await pressButton(t("common.moreActions"))
@@ -21,10 +22,10 @@ function selectSlip({ t, pressByRole }) {
   return pressByRole("radio", t("receipt.kind.slip"))
 }
 
-defineScreenshot("receipt.main", { scenario: "demo" }, openFeaturedReceipt)
+defineScreenshot("receipt.main", DEMO, openFeaturedReceipt)
 defineScreenshot("receipt.locked", { scenario: "expired" }, openFeaturedReceipt)
 
-defineScreenshot("receipt.slip", { scenario: "demo" }, async (app) => {
+defineScreenshot("receipt.slip", DEMO, async (app) => {
   await openFeaturedReceipt(app)
   await selectSlip(app)
 })
@@ -35,16 +36,16 @@ defineScreenshot("receipt.extreme", { scenario: "extreme" }, async (app) => {
   await openReceiptFromMenu(app)
 })
 
-defineScreenshot("receipt-layout.main", { scenario: "demo" }, openLayout)
+defineScreenshot("receipt-layout.main", DEMO, openLayout)
 defineScreenshot("receipt-layout.new-shop", { scenario: "new-shop" }, openLayout)
 
-defineScreenshot("receipt-layout.slip", { scenario: "demo" }, async (app) => {
+defineScreenshot("receipt-layout.slip", DEMO, async (app) => {
   await openLayout(app)
   await app.pressByRole("switch", app.t("receipt.layout.toggle.showLogo"))
   await selectSlip(app)
 })
 
-defineScreenshot("receipt-layout.invalid", { scenario: "demo" }, async (app) => {
+defineScreenshot("receipt-layout.invalid", DEMO, async (app) => {
   await openLayout(app)
   const longFooter = `${app.t("receipt.layout.footerPlaceholder")} `.repeat(6)
   await app.enterText(app.t("receipt.layout.footer"), longFooter)

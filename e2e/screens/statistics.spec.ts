@@ -48,7 +48,7 @@ defineScreenshot("statistics-orders.main", DEMO, async (app) => {
 
 defineScreenshot("statistics-orders.empty", { scenario: "free" }, async (app) => {
   await openStatistics(app)
-  await app.pressButton(/· \D{0,2}0\D+$/)
+  await app.pressButton(/· \D{0,3}0\D+$/)
 })
 
 defineScreenshot("balances.empty", { scenario: "new-shop" }, openBalances)

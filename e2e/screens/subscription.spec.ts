@@ -1,5 +1,6 @@
 import { defineScreenshot } from "../define-screenshot"
 import { openFeaturedOrder } from "../demo-steps"
+import { DEMO } from "../scenarios"
 
 const AT_LIMIT = { scenario: "free-limit" }
 
@@ -74,7 +75,7 @@ for (const name of ["terms", "privacy"]) {
 }
 
 defineScreenshot("plan-card.main", { scenario: "free" }, openSettings)
-defineScreenshot("plan-card.active", { scenario: "demo" }, openSettings)
+defineScreenshot("plan-card.active", DEMO, openSettings)
 defineScreenshot("plan-card.grace", { scenario: "grace", billing: "unreachable" }, openSettings)
 defineScreenshot("plan-card.expired", { scenario: "expired" }, openSettings)
 

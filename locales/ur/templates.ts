@@ -11,7 +11,7 @@ export const templates = {
   copyName: "{{name}} کی نقل",
   editor: {
     name: "فارم کا نام",
-    namePlaceholder: "فراک، اسکول یونیفارم…",
+    namePlaceholder: "فراک، اسکول یونیفارم وغیرہ",
     fields: "خانے",
     fieldName: "خانہ {{position}} کا نام",
     fieldPlaceholder: "خانے کا نام",
