@@ -42,7 +42,7 @@ export function CustomerBrowser({
   return (
     <>
       <TitleBar title={t("tabs.Customers")}>
-        <AppText variant="label" color="foreground-muted">
+        <AppText maxFontSizeMultiplier={1.3} variant="label" color="foreground-muted">
           {t("customers.total", { count: matches.length })}
         </AppText>
       </TitleBar>

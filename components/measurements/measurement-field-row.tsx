@@ -1,11 +1,12 @@
 import { memo } from "react"
 import { useController } from "react-hook-form"
 import { useTranslation } from "react-i18next"
-import { useWindowDimensions, View } from "react-native"
+import { View } from "react-native"
 import { AppText } from "@/components/ui/app-text"
 import { FieldError } from "@/components/ui/field"
 import { TextField } from "@/components/ui/text-field"
 import { useErrorMessage } from "@/components/ui/use-error-message"
+import { useFontScale } from "@/components/ui/use-font-scale"
 import type { DraftField, MeasurementFormValues } from "@/lib/measurements/measurement-form"
 import { useFormatters } from "@/providers/formatters-provider"
 
@@ -31,7 +32,7 @@ export const MeasurementFieldRow = memo(function MeasurementFieldRow({
   onSubmit,
 }: MeasurementFieldRowProps) {
   const { t } = useTranslation()
-  const { fontScale } = useWindowDimensions()
+  const fontScale = useFontScale()
   const label = useFormatters().translateTerm(draftField.label)
   const name = `drafts.${draftIndex}.fields.${fieldIndex}.text` as const
   const { field, fieldState } = useController<MeasurementFormValues, typeof name>({

@@ -72,6 +72,7 @@ export function StatusStepper({ status, onChange }: StatusStepperProps) {
               />
               <AppText
                 variant="caption"
+                maxFontSizeMultiplier={1.3}
                 align="center"
                 color={index <= currentIndex ? "foreground" : "foreground-muted"}
               >

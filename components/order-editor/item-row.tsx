@@ -1,10 +1,11 @@
 import { useController } from "react-hook-form"
 import { useTranslation } from "react-i18next"
-import { useWindowDimensions, View } from "react-native"
+import { View } from "react-native"
 import { AppText } from "@/components/ui/app-text"
 import { Field } from "@/components/ui/field"
 import { TextField } from "@/components/ui/text-field"
 import { useErrorMessage } from "@/components/ui/use-error-message"
+import { useFontScale } from "@/components/ui/use-font-scale"
 import type { OrderFormValues } from "@/lib/orders/order-form"
 import { useShopStore } from "@/providers/shop-provider"
 import { QuantityStepper } from "./quantity-stepper"
@@ -34,7 +35,7 @@ export function ItemRow({ index, garment, onRemove }: ItemRowProps) {
   const { ref: priceRef, value: priceText, onChange: onPriceChange } = priceField
   const { ref: quantityRef, value: quantityText, onChange: onQuantityChange } = quantityField
   const error = useErrorMessage(quantityState.error ?? priceState.error)
-  const { fontScale } = useWindowDimensions()
+  const fontScale = useFontScale()
   const isPriceNarrow = (currency.length + priceText.length) * fontScale <= NARROW_PRICE_LENGTH
 
   return (

@@ -1,9 +1,10 @@
 import type { Ref } from "react"
 import { useTranslation } from "react-i18next"
-import { useWindowDimensions, View, type TextInput } from "react-native"
+import { View, type TextInput } from "react-native"
 import { AppTextInput } from "@/components/ui/app-text-input"
 import { Icon, type IconName } from "@/components/ui/icon"
 import { Touchable } from "@/components/ui/touchable"
+import { useFontScale } from "@/components/ui/use-font-scale"
 import { parseQuantity } from "@/lib/orders/order-form"
 import { MAX_QUANTITY } from "@/lib/schema"
 
@@ -41,7 +42,7 @@ export function QuantityStepper({
   onRemove,
 }: QuantityStepperProps) {
   const { t } = useTranslation()
-  const { fontScale } = useWindowDimensions()
+  const fontScale = useFontScale()
   const quantity = parseQuantity(text) ?? 0
   return (
     <View className="flex-row items-center rounded-input bg-surface-muted">

@@ -1,12 +1,12 @@
 import { memo } from "react"
 import { useTranslation } from "react-i18next"
-import { useWindowDimensions, View } from "react-native"
+import { View } from "react-native"
 import { AppText } from "@/components/ui/app-text"
 import { Button } from "@/components/ui/button"
 import { Card } from "@/components/ui/card"
 import { SelectionOutline } from "@/components/ui/option-card"
 import { Touchable } from "@/components/ui/touchable"
-import { MAX_FONT_SCALE } from "@/components/ui/typography"
+import { useFontScale } from "@/components/ui/use-font-scale"
 import { NEXT_STATUS } from "@/lib/orders/order-status"
 import type { Order } from "@/lib/schema"
 import { selectCustomer, selectOrderBalance } from "@/lib/selectors"
@@ -32,7 +32,7 @@ export const OrderRow = memo(function OrderRow({
   runStatusChange,
 }: OrderRowProps) {
   const { t } = useTranslation()
-  const { fontScale } = useWindowDimensions()
+  const fontScale = useFontScale()
   const { formatItemSummary, formatMoney, formatOrderNumber, joinParts } = useFormatters()
   const { changeStatus } = useOrderProgress()
   const customerName = useShopStore(
@@ -41,7 +41,7 @@ export const OrderRow = memo(function OrderRow({
   const balance = useShopStore((state) => selectOrderBalance(state.document, order))
   const orderNumber = formatOrderNumber(order.number)
   const nextStatus = NEXT_STATUS[order.status]
-  const buttonWidth = nextStatus ? STATUS_BUTTON_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) : 0
+  const buttonWidth = nextStatus ? STATUS_BUTTON_WIDTH * fontScale : 0
 
   return (
     <Card>

@@ -1,12 +1,13 @@
 import { clsx } from "clsx"
 import { useTranslation } from "react-i18next"
-import { useWindowDimensions, View } from "react-native"
+import { View } from "react-native"
 import { STATUS_STYLES } from "@/components/orders/status-tag"
 import { useOrderListNavigation } from "@/components/orders/use-order-list-navigation"
 import { AppText } from "@/components/ui/app-text"
 import { Icon } from "@/components/ui/icon"
 import { TONES } from "@/components/ui/tones"
 import { Touchable } from "@/components/ui/touchable"
+import { useFontScale } from "@/components/ui/use-font-scale"
 import { DISPLAY_STATUSES, type DisplayStatus, type StatusCounts } from "@/lib/orders/order-status"
 import { StatisticsCard } from "./statistics-card"
 
@@ -44,7 +45,7 @@ type StatusCountsCardProps = { counts: StatusCounts }
 
 export function StatusCountsCard({ counts }: StatusCountsCardProps) {
   const { t } = useTranslation()
-  const { fontScale } = useWindowDimensions()
+  const fontScale = useFontScale()
   return (
     <StatisticsCard title={t("statistics.byStatus")}>
       <View className="flex-row flex-wrap gap-2">

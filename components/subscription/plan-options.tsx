@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next"
-import { useWindowDimensions, View } from "react-native"
+import { View } from "react-native"
 import { AppText } from "@/components/ui/app-text"
 import { Button } from "@/components/ui/button"
 import { Card } from "@/components/ui/card"
@@ -7,6 +7,7 @@ import { NoticeCard } from "@/components/ui/notice"
 import { OptionCard, RadioIndicator } from "@/components/ui/option-card"
 import { Skeleton } from "@/components/ui/skeleton"
 import { Tag } from "@/components/ui/tag"
+import { useFontScale } from "@/components/ui/use-font-scale"
 import type { Plan } from "@/lib/schema"
 import {
   calculateYearlySavingPercent,
@@ -29,7 +30,7 @@ type PlanOptionProps = {
 
 function PlanOption({ price, savingPercent, isSelected, onPress }: PlanOptionProps) {
   const { t } = useTranslation()
-  const { fontScale } = useWindowDimensions()
+  const fontScale = useFontScale()
   const isBusy = useSubscriptionStore((state) => state.activeOperation !== null)
   return (
     <OptionCard

@@ -4,7 +4,7 @@ import { hasArabicScript } from "@/lib/text"
 import { useLanguage } from "@/providers/language-provider"
 import { useServices } from "@/providers/services-provider"
 import { useColors } from "@/providers/theme-provider"
-import { getFontStyle, MAX_FONT_SCALE, type TextVariant, type TextWeight } from "./typography"
+import { getFontStyle, getMaxFontScale, type TextVariant, type TextWeight } from "./typography"
 
 // Keeps `40½` and `0300 1234567` in order in Urdu. Android reads the first property, iOS the second.
 const NUMERIC_DIRECTION_STYLE = { direction: "ltr", writingDirection: "ltr" } as const
@@ -41,7 +41,7 @@ export function AppTextInput({
 
   return (
     <Input
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       placeholderTextColor={colors["foreground-muted"]}
       // Android takes this color from its theme, and would draw this one opaque.
       selectionColor={Platform.select({ ios: colors.primary })}

@@ -5,8 +5,8 @@ import { useLanguage } from "@/providers/language-provider"
 import { useColors, type ColorToken } from "@/providers/theme-provider"
 import {
   getFontStyle,
+  getMaxFontScale,
   indentNastaliqTitle,
-  MAX_FONT_SCALE,
   NASTALIQ_TITLE_STYLE,
   type TextVariant,
   type TextWeight,
@@ -43,7 +43,7 @@ export function AppText({
 
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       className={clsx(ALIGN_CLASSES[align], className)}
       style={[fontStyle, { color: colors[color] }, style]}
       {...textProps}

@@ -37,18 +37,22 @@ export function ListRow({
         <Icon name={icon} size={18} color={tone.color} />
       </View>
       <View className="flex-1">
-        <AppText color={isDestructive ? "danger" : "foreground"}>{label}</AppText>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <AppText color={isDestructive ? "danger" : "foreground"} className="shrink">
+            {label}
+          </AppText>
+          {value !== undefined && (
+            <AppText variant="label" color="foreground-muted" numberOfLines={1} className="shrink">
+              {value}
+            </AppText>
+          )}
+        </View>
         {description !== undefined && (
           <AppText variant="label" color="foreground-muted">
             {description}
           </AppText>
         )}
       </View>
-      {value !== undefined && (
-        <AppText variant="label" color="foreground-muted" numberOfLines={1} className="max-w-[35%]">
-          {value}
-        </AppText>
-      )}
       {isLocked && <ProMark />}
       {hasChevron && <Icon name="chevron-forward" size={18} color="foreground-muted" />}
     </Touchable>

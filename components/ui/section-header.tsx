@@ -7,8 +7,8 @@ type SectionHeaderProps = PropsWithChildren<{ title: string }>
 /** A section title, with `children` at the end of its row. */
 export function SectionHeader({ title, children }: SectionHeaderProps) {
   return (
-    <View className="mt-1 flex-row items-center gap-3">
-      <AppText role="heading" variant="heading" className="flex-1">
+    <View className="mt-1 flex-row flex-wrap items-center gap-x-3">
+      <AppText role="heading" variant="heading" className="shrink grow">
         {title}
       </AppText>
       {children}

@@ -27,6 +27,7 @@ export const FONT_ASSETS = {
 }
 
 export const MAX_FONT_SCALE = 2
+const MAX_TITLE_FONT_SCALE = 1.3
 
 const TEXT_VARIANTS = {
   display: { fontSize: 32, lineHeight: 38, weight: "bold", letterSpacing: -0.6 },
@@ -63,6 +64,11 @@ export const NASTALIQ_TITLE_STYLE = {
   lineHeight: NASTALIQ_FONT_SIZE * NASTALIQ_LINE_HEIGHT_EM,
   paddingHorizontal: NASTALIQ_OVERHANG,
   marginHorizontal: -NASTALIQ_OVERHANG,
+}
+
+/** Titles are already large, and would break inside a word at the full scale. */
+export function getMaxFontScale(variant: TextVariant): number {
+  return variant === "display" || variant === "title" ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE
 }
 
 /** Indents `title` by the overhang of an initial kaf or gaf. Android clips text at its padding. */
