@@ -1,6 +1,6 @@
 import type { CalendarDate } from "../dates"
-import { calculateTotal, sumAmounts } from "../money"
-import type { Order } from "../schema"
+import { calculateTotal } from "../money"
+import type { Order, OrderItem } from "../schema"
 import type { DateRange } from "./periods"
 
 const TOP_GARMENT_COUNT = 5
@@ -18,17 +18,14 @@ export type OrderStatistics = {
 }
 
 /**
- * Returns the local midnights that start `date` and the next date, as UTC ISO strings. Stored
- * datetimes are compared with these as strings, which avoids parsing one for each order.
+ * Returns the local midnight that starts the day `dayOffset` after `date`, as a UTC ISO string.
+ * Stored datetimes are compared with it as strings, which avoids parsing one for each order.
  */
-function getDayBounds(date: CalendarDate): { start: string; end: string } {
+function getMidnight(date: CalendarDate, dayOffset: number): string {
   const year = Number(date.slice(0, 4))
   const monthIndex = Number(date.slice(5, 7)) - 1
   const day = Number(date.slice(8))
-  return {
-    start: new Date(year, monthIndex, day).toISOString(),
-    end: new Date(year, monthIndex, day + 1).toISOString(),
-  }
+  return new Date(year, monthIndex, day + dayOffset).toISOString()
 }
 
 /** Returns the `orders` whose `field` falls on a local date within `range`. */
@@ -37,8 +34,8 @@ export function listOrdersInRange(
   field: "createdAt" | "completedAt",
   range: DateRange,
 ): Order[] {
-  const { start } = getDayBounds(range.startDate)
-  const { end } = getDayBounds(range.endDate)
+  const start = getMidnight(range.startDate, 0)
+  const end = getMidnight(range.endDate, 1)
   return orders.filter((order) => {
     const dateTime = order[field]
     return dateTime !== undefined && dateTime >= start && dateTime < end
@@ -51,7 +48,7 @@ function countCompletedOnTime(orders: readonly Order[]): number {
   for (const { dueDate, completedAt } of orders) {
     let deadline = deadlinesByDueDate.get(dueDate)
     if (deadline === undefined) {
-      deadline = getDayBounds(dueDate).end
+      deadline = getMidnight(dueDate, 1)
       deadlinesByDueDate.set(dueDate, deadline)
     }
     if (completedAt !== undefined && completedAt < deadline) onTimeCount += 1
@@ -59,12 +56,10 @@ function countCompletedOnTime(orders: readonly Order[]): number {
   return onTimeCount
 }
 
-function listTopGarments(orders: readonly Order[]): GarmentQuantity[] {
+function listTopGarments(items: readonly OrderItem[]): GarmentQuantity[] {
   const quantitiesByGarment = new Map<string, number>()
-  for (const order of orders) {
-    for (const { garment, quantity } of order.items) {
-      quantitiesByGarment.set(garment, (quantitiesByGarment.get(garment) ?? 0) + quantity)
-    }
+  for (const { garment, quantity } of items) {
+    quantitiesByGarment.set(garment, (quantitiesByGarment.get(garment) ?? 0) + quantity)
   }
   return Array.from(quantitiesByGarment, ([garment, quantity]) => ({ garment, quantity }))
     .sort((first, second) => second.quantity - first.quantity)
@@ -76,16 +71,17 @@ export function calculateOrderStatistics(
   range: DateRange,
 ): OrderStatistics {
   const bookedOrders = listOrdersInRange(orders, "createdAt", range)
+  const bookedItems = bookedOrders.flatMap((order) => order.items)
   const completedOrders = listOrdersInRange(orders, "completedAt", range)
   const completedCount = completedOrders.length
   const onTimeCount = countCompletedOnTime(completedOrders)
 
   return {
     bookedCount: bookedOrders.length,
-    bookedValue: sumAmounts(bookedOrders, (order) => calculateTotal(order.items)),
+    bookedValue: calculateTotal(bookedItems),
     completedCount,
     onTimeCount,
     onTimePercent: completedCount > 0 ? Math.floor((100 * onTimeCount) / completedCount) : null,
-    topGarments: listTopGarments(bookedOrders),
+    topGarments: listTopGarments(bookedItems),
   }
 }
