@@ -72,12 +72,11 @@ describe("Balances", () => {
     expect(services.links.openUrl).toHaveBeenCalledWith("tel:03001234567")
   })
 
-  it("keeps the name A&B #1? whole in a WhatsApp reminder", async () => {
+  it("keeps the name A&B #1? whole in a one-tap WhatsApp reminder", async () => {
     const customers = [buildCustomer({ name: "A&B #1?" })]
     const { services } = await openBalances(buildDocument({ customers, orders: [buildOrder()] }))
 
     await pressButton("Message A&B #1?")
-    await pressButton("WhatsApp")
 
     const [url] = services.links.openUrl.mock.lastCall
     expect(new URL(url).searchParams.get("text")).toBe(

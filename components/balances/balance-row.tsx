@@ -35,7 +35,11 @@ export function BalanceRow({ entry }: BalanceRowProps) {
           {formatBalanceAge(entry)}
         </AppText>
       </Touchable>
-      <ContactButtons customer={customer} drafts={[createReminderDraft(customer, entry)]} />
+      <ContactButtons
+        customer={customer}
+        drafts={[createReminderDraft(customer, entry)]}
+        shouldSkipSheet
+      />
     </Card>
   )
 }

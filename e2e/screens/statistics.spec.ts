@@ -53,8 +53,7 @@ defineScreenshot("statistics-orders.empty", { scenario: "free" }, async (app) =>
 
 defineScreenshot("balances.empty", { scenario: "new-shop" }, openBalances)
 
-defineScreenshot("balances.reminder", DEMO, async (app) => {
+defineScreenshot("balances.oldest-first", DEMO, async (app) => {
   await openBalances(app)
   await app.pressByRole("radio", app.t("balances.sort.oldest"))
-  await app.pressButton(/^Message |کو پیغام$/)
 })
